@@ -1,0 +1,41 @@
+/** Final ratings. */
+import type { Stamp } from '@runback/core/api/drafts';
+import {
+  deleteRating,
+  getRatingBesideMine,
+  listComparison,
+  listRatings,
+  saveRating,
+} from '@runback/core/api/ratings';
+import { transact } from '../db/query';
+import { editsFor, writeEditsNow } from '../drafts/edits';
+import type { Feature } from '../feature';
+import { RatingBarred } from './allowance';
+import { readComparison, readRatingBesideMine, readRatings } from './lists';
+import { removeRating } from './remove';
+import { save } from './save';
+
+/** Marks refused scores that are kept for a client with no drafts of its own. Its next Save clears them. */
+const REFUSED_SAVE: Stamp = { writer: '00000000-0000-0000-0000-000000000000', seq: 1 };
+
+export const ratingsFeature: Feature = ({ db, handle }) => {
+  handle(saveRating, async ({ viewer, params: { id: albumId }, body: { tracks, seen } }) => {
+    try {
+      return await transact(db, (tx) =>
+        save(tx, viewer, { albumId, tracks, seen: seen ?? [REFUSED_SAVE], paysXp: true }),
+      );
+    } catch (error) {
+      if (!seen && error instanceof RatingBarred && error.bar === 'quota_exceeded') {
+        await transact(db, (tx) => writeEditsNow(tx, viewer, editsFor(albumId, tracks), REFUSED_SAVE));
+      }
+      throw error;
+    }
+  });
+
+  handle(deleteRating, ({ viewer, params }) => transact(db, (tx) => removeRating(tx, viewer, params.id)));
+  handle(listRatings, ({ viewer, params, query }) => readRatings(db, viewer, { params, query }));
+  handle(getRatingBesideMine, ({ viewer, params }) =>
+    readRatingBesideMine(db, viewer, params.id, params.albumId),
+  );
+  handle(listComparison, ({ viewer, query }) => readComparison(db, viewer, query));
+};

@@ -1,0 +1,28 @@
+/** What the server needs from the outside world. An entry point builds these and hands them in. */
+import type { Device } from '@runback/core/api/activity';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface Mailer {
+  send(mail: { to: string; subject: string; text: string }): Promise<void>;
+}
+
+export interface PushMessage extends Device {
+  title: string;
+  body: string;
+  /** The path of the screen that a tap opens. */
+  link: string;
+}
+
+export interface PushSender {
+  /** Resolves with the tokens that will never work again. Rejecting has the job tried again. */
+  send(messages: PushMessage[]): Promise<{ deadTokens: string[] }>;
+}
+
+export interface Services {
+  clock: Clock;
+  mailer: Mailer;
+  pushSender?: PushSender;
+}
