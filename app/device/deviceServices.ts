@@ -1,0 +1,17 @@
+/** The iOS and Android implementation of every service. */
+import type { AppServices } from '../src/services/appServices';
+import { readApiUrl } from './apiUrl';
+import { documentPicker } from './documentPicker';
+import { remotePush } from './remotePush';
+import { secureSessionStore } from './secureSessionStore';
+import { systemSharing } from './systemSharing';
+
+export function createDeviceServices(): AppServices {
+  return {
+    apiUrl: readApiUrl(),
+    sessionStore: secureSessionStore,
+    push: remotePush,
+    sharing: systemSharing,
+    filePicker: documentPicker,
+  };
+}

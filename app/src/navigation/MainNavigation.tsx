@@ -1,0 +1,45 @@
+/** The signed-in stack: the tabs, and every feature's screens above them. */
+import { createStaticNavigation } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { BackgroundTasks } from './BackgroundTasks';
+import { MainTabs } from './MainTabs';
+import { navigatorDefaults } from './navigatorDefaults';
+import { duelRoutes } from './routes/duelRoutes';
+import { peopleRoutes } from './routes/peopleRoutes';
+import { proRoutes } from './routes/proRoutes';
+import { ratingRoutes } from './routes/ratingRoutes';
+import { seasonRoutes } from './routes/seasonRoutes';
+
+function renderLayout({ children }: PropsWithChildren): ReactElement {
+  return (
+    <>
+      {children}
+      <BackgroundTasks />
+    </>
+  );
+}
+
+const MainStack = createNativeStackNavigator({
+  ...navigatorDefaults,
+  layout: renderLayout,
+  screens: {
+    Tabs: MainTabs,
+    ...ratingRoutes,
+    ...peopleRoutes,
+    ...seasonRoutes,
+    ...duelRoutes,
+    ...proRoutes,
+  },
+});
+
+type MainStackType = typeof MainStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends MainStackType {}
+}
+
+export const MainNavigation = createStaticNavigation(MainStack);
+
+/** `initialRouteName` puts the tabs below a deep-linked screen, so that it has a back button. */
+export const mainLinking = { prefixes: ['runback://'], config: { initialRouteName: 'Tabs' } };

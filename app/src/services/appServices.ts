@@ -1,0 +1,14 @@
+/** The platform services that an entry point passes to `createApp`. */
+import type { FilePicker } from './interfaces/filePicker';
+import type { Push } from './interfaces/push';
+import type { SessionStore } from './interfaces/sessionStore';
+import type { Sharing } from './interfaces/sharing';
+
+export interface AppServices {
+  /** The server's base URL, without a trailing slash. */
+  apiUrl: string;
+  sessionStore: SessionStore;
+  push: Push;
+  sharing: Sharing;
+  filePicker: FilePicker;
+}
