@@ -1,4 +1,5 @@
 /** The browser entry point. Skia's modules read CanvasKit at import time, so the app is imported after it loads. */
+import 'expo';
 import '@expo/metro-runtime';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { Asset } from 'expo-asset';

@@ -38,7 +38,11 @@ export const test = baseTest.extend<Fixtures>({
 
     await provide(async (user, path = '/', apiUrl = world.url) => {
       const page = await createAppPage(browser, { webAppUrl: String(process.env.WEB_APP_URL), apiUrl, user });
-      page.on('pageerror', (error) => errors.push(String(error.stack)));
+      page.on('pageerror', (error) => {
+        errors.push(String(error.stack));
+        // Closing the page fails the pending action at once instead of at its timeout.
+        void page.close();
+      });
       page.on('console', (message) => {
         if (message.type() === 'error' && !NETWORK_LOG_PATTERN.test(message.text()))
           errors.push(message.text());

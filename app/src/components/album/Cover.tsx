@@ -23,7 +23,7 @@ export function Cover({ path, size, isRound = false }: CoverProps): ReactNode {
       style={[styles.cover, { width: size, height: size, borderRadius: isRound ? radii.full : cornerRadius }]}
     >
       <Icon name={isRound ? 'mic-outline' : 'disc-outline'} size={size * 0.45} color={colors.inactive} />
-      {url !== null && <Image source={url} recyclingKey={url} alt="" style={StyleSheet.absoluteFill} />}
+      {url !== null && <Image source={url} recyclingKey={url} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -37,7 +37,7 @@ export function Avatar({ person, size = 36, ringColor }: AvatarProps): ReactNode
           <Icon name="person" size={size * 0.45} color={colors.textMuted} />
         )}
         {imageUrl !== null && (
-          <Image source={imageUrl} recyclingKey={imageUrl} alt="" style={StyleSheet.absoluteFill} />
+          <Image source={imageUrl} recyclingKey={imageUrl} style={StyleSheet.absoluteFill} />
         )}
       </View>
     </View>

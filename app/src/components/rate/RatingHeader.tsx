@@ -58,7 +58,7 @@ export function RatingHeader({
         </Column>
         <View
           accessible
-          role="img"
+          role="group"
           aria-label={t('rate.albumScore', { score: formatOptionalScore(score) })}
           style={styles.score}
         >

@@ -60,8 +60,8 @@ export function ModalPanel({
       animationOut={isAtBottom ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={duration}
       animationOutTiming={duration}
-      useNativeDriver
-      useNativeDriverForBackdrop
+      backdropTransitionInTiming={duration}
+      backdropTransitionOutTiming={duration}
       statusBarTranslucent
       style={styles.modal}
     >
