@@ -31,9 +31,15 @@ export async function databaseExists(name: string): Promise<boolean> {
   return (await onServer('select from pg_database where datname = $1', [name])).rowCount === 1;
 }
 
-export async function createDatabase(name: string, template = 'template0'): Promise<string> {
+/** The `file_copy` strategy forces two checkpoints, so it is faster only for a large `template`. */
+export async function createDatabase(
+  name: string,
+  template = 'template0',
+  strategy: 'wal_log' | 'file_copy' = 'wal_log',
+): Promise<string> {
   await onServer(
-    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)} encoding 'UTF8'`,
+    `create database ${pg.escapeIdentifier(name)} template ${pg.escapeIdentifier(template)}
+      encoding 'UTF8' strategy ${strategy}`,
   );
   return databaseUrl(name);
 }

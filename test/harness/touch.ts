@@ -9,6 +9,9 @@ interface Point {
 /** Equals THUMB_SIZE in the app's useSliderGesture.ts. */
 const THUMB_SIZE = 24;
 
+/** Chromium treats a release in motion as a fling, and then ignores the next tap. */
+const HOLD_BEFORE_RELEASE_MS = 120;
+
 export interface Touch {
   moveTo: (target: Point, stepCount?: number) => Promise<void>;
   release: () => Promise<void>;
@@ -29,6 +32,7 @@ export async function startTouch(page: Page, start: Point): Promise<Touch> {
       position = target;
     },
     async release() {
+      await page.waitForTimeout(HOLD_BEFORE_RELEASE_MS);
       await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
     },
   };

@@ -2,10 +2,10 @@ import type { Album, Track } from '@runback/core/api/catalogue';
 import { type DraftTrack, hasChanged } from '@runback/core/draft';
 import zipWith from 'lodash/zipWith';
 import { useMemo, useState } from 'react';
-import { createStore, useStore } from 'zustand';
+import { useStore } from 'zustand';
 import { useAccount } from '../contexts/AccountContext';
 import { getDraftBase, resolveTracks } from '../services/drafts/localDraft';
-import { createRatingEditor, type RatingEditor, type UndoStore } from '../services/drafts/ratingEditor';
+import { createRatingEditor, createUndoStore, type RatingEditor } from '../services/drafts/ratingEditor';
 import { showErrorToast } from '../services/toasts';
 import { useDraft } from './useDrafts';
 
@@ -25,7 +25,7 @@ export interface RatingEditorState {
 
 export function useRatingEditor(album: Album): RatingEditorState {
   const { drafts } = useAccount();
-  const [undoStore] = useState<UndoStore>(() => createStore(() => ({ steps: [] })) as UndoStore);
+  const [undoStore] = useState(createUndoStore);
   const base = useMemo(() => getDraftBase(album), [album]);
   const editor = useMemo(
     () => createRatingEditor({ drafts, base, undoStore, onError: showErrorToast }),

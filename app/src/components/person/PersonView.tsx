@@ -66,6 +66,6 @@ export function PersonView({
 
 const styles = StyleSheet.create({
   container: { maxWidth: '100%' },
-  nameLine: { columnGap: spacing.sm },
-  stackedNameLine: { flexWrap: 'wrap', justifyContent: 'center' },
+  nameLine: { columnGap: spacing.sm, flexWrap: 'wrap' },
+  stackedNameLine: { justifyContent: 'center' },
 });

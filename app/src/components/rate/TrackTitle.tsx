@@ -50,7 +50,7 @@ export function TrackTitle({ track, value, savedValue, note, onPress }: TrackTit
                 {details}
               </Text>
             )}
-            <Icon name="create-outline" size={13} color={note ? colors.accent : colors.textMuted} />
+            <Icon name="pencil" size={12} color={note ? colors.accent : colors.textMuted} />
           </Row>
           {savedValue !== undefined && savedValue !== value && (
             <Text variant="captionStrong" color={colors.opponent}>

@@ -28,6 +28,11 @@ interface SliderGestureOptions {
   onCommit: (trackId: string, score: number) => void;
 }
 
+function hasScrollSettled(lastScrollTime: number): boolean {
+  'worklet';
+  return Date.now() - lastScrollTime > TAP_SUPPRESSION_MS;
+}
+
 export function useSliderGesture({
   trackId,
   committedValue,
@@ -74,7 +79,7 @@ export function useSliderGesture({
     const tap = Gesture.Tap()
       .maxDistance(SCROLL_START_DISTANCE)
       .onBegin(() => {
-        isTapAllowed.set(Date.now() - lastScrollTime.get() > TAP_SUPPRESSION_MS);
+        isTapAllowed.set(hasScrollSettled(lastScrollTime.get()));
       })
       .onEnd((event, wasCompleted) => {
         if (!wasCompleted || !isTapAllowed.get()) return;

@@ -5,7 +5,9 @@ import { spacing } from '../../theme';
 /** Scrolling screen content, with the gutter and a gap between children. */
 export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps): ReactNode {
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled"
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
       {...props}
       contentContainerStyle={[styles.content, contentContainerStyle]}
     />

@@ -5,7 +5,9 @@ import { spacing } from '../../theme';
 /** A short horizontal list that extends through the screen's gutter. It is not virtualized. */
 export function Shelf({ children }: PropsWithChildren): ReactNode {
   return (
-    <ScrollView horizontal tabIndex={0}
+    <ScrollView
+      horizontal
+      tabIndex={0}
       showsHorizontalScrollIndicator={false}
       style={styles.shelf}
       contentContainerStyle={styles.content}

@@ -105,7 +105,7 @@ export const ratingStrings = {
     title: 'You vs everyone',
     side: { all: 'All', higher: "I'm higher", lower: "I'm lower" },
     group: { large: 'Hot takes: 1.5 or more apart', medium: '0.5 to 1.4 apart', small: 'Close to the crowd' },
-    scores: 'You {{mine}} · Community {{community}}',
+    scores: 'You {{mine}} · Community\u00A0{{community}}',
     emptyTitle: 'Nothing to compare',
     emptyMessage: 'Rate albums that others have rated to see where you differ.',
   },

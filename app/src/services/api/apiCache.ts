@@ -19,12 +19,14 @@ interface RouteQueryOptions<R extends Route> {
 export interface ApiCache {
   queryClient: QueryClient;
   getQueryOptions: <R extends Route>(route: R, input: RouteInput<R>) => RouteQueryOptions<R>;
+  /** Returns the cached reply, from memory or from SQLite, without a request. */
+  getReply: <R extends Route>(route: R, input: RouteInput<R>) => Promise<Reply<R> | undefined>;
   /** Replaces the cached reply, in memory and in SQLite. */
   setReply: <R extends Route>(route: R, input: RouteInput<R>, reply: Reply<R>) => void;
   /** Fetches and persists the reply unless SQLite already has one, however old. */
   prefetchIfMissing: <R extends Route>(route: R, input: RouteInput<R>) => Promise<void>;
   /** Deletes every reply that contains `id`, from memory and from SQLite, and refetches the visible ones. */
-  evictRepliesContaining: (id: string, exceptRoute: Route) => Promise<void>;
+  evictRepliesContaining: (id: string, routesKeptInMemory: Route[]) => Promise<void>;
   clearCache: () => Promise<void>;
 }
 
@@ -70,25 +72,31 @@ export function createApiCache(callApi: Call, storage: QueryStorage): ApiCache {
     return { queryKey: getQueryKey(route, input), queryFn: () => callApi(route, input) };
   }
 
+  async function getReply<R extends Route>(route: R, input: RouteInput<R>): Promise<Reply<R> | undefined> {
+    const queryKey = getQueryKey(route, input);
+    return queryClient.getQueryData<Reply<R>>(queryKey) ?? retrieveQuery<Reply<R>>(hashKey(queryKey));
+  }
+
   return {
     queryClient,
     getQueryOptions,
+    getReply,
     setReply(route, input, reply) {
       const queryKey = getQueryKey(route, input);
       queryClient.setQueryData<unknown>(queryKey, reply);
       void persistQueryByKey(queryKey, queryClient);
     },
     async prefetchIfMissing(route, input) {
-      const options = getQueryOptions(route, input);
-      if (await retrieveQuery(hashKey(options.queryKey))) return;
-      await queryClient.prefetchQuery({ ...options, retry: false });
+      if (await getReply(route, input)) return;
+      await queryClient.prefetchQuery({ ...getQueryOptions(route, input), retry: false });
     },
-    async evictRepliesContaining(id, exceptRoute) {
+    async evictRepliesContaining(id, routesKeptInMemory) {
       await storage.deleteContaining(id);
-      await queryClient.resetQueries({
+      void queryClient.resetQueries({
         queryKey: [API_KEY_PREFIX],
         predicate: ({ queryKey, state }) =>
-          !queryKey.includes(exceptRoute.path) && JSON.stringify(state.data ?? null).includes(id),
+          !routesKeptInMemory.some(({ path }) => queryKey.includes(path)) &&
+          JSON.stringify(state.data ?? null).includes(id),
       });
     },
     async clearCache() {

@@ -2,7 +2,7 @@
 import type { DraftAction, Edit } from '@runback/core/api/drafts';
 import type { DraftTrack } from '@runback/core/draft';
 import { nearestScore } from '@runback/core/score';
-import type { StoreApi } from 'zustand/vanilla';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { DraftService } from './draftService';
 import { type DraftBase, resolveTracks } from './localDraft';
 
@@ -10,7 +10,11 @@ import { type DraftBase, resolveTracks } from './localDraft';
 export const SLIDER_MIDPOINT = 5;
 
 /** Each step holds the edits that revert one user action. */
-export type UndoStore = StoreApi<{ steps: Edit[][] }>;
+type UndoStore = StoreApi<{ steps: Edit[][] }>;
+
+export function createUndoStore(): UndoStore {
+  return createStore<{ steps: Edit[][] }>(() => ({ steps: [] }));
+}
 
 export interface RatingEditor {
   setScore: (trackId: string, score: number) => void;
