@@ -59,6 +59,10 @@ export default defineConfig(
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.wasm$'] }] },
   },
   { files: TEST_FILES, rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
+  {
+    files: ['test/**/*.{js,cjs}'],
+    languageOptions: { globals: { jest: 'readonly', __dirname: 'readonly' } },
+  },
   SHIPPED_WORKSPACES.map((workspace) => createImportBoundary(workspace)),
   createImportBoundary('app', 'app/src', [
     { regex: '/device/', message: 'Only entry points import app/device.' },

@@ -1,10 +1,9 @@
 /** Playwright's `test`, with a server on a copy of the samples and a way to open the app against it. */
 import { expect, type Page, test as baseTest } from '@playwright/test';
 import { type Listener, listenerOn } from '@runback/dev/server/apiClient';
-import { movableClock } from '@runback/dev/server/clock';
 import { createAppPage } from './appPage';
-import { SAMPLE_MEDIA_DIRECTORY } from './browserSetup';
-import { createWorld, START, type TestAlbum, through, type World, type WorldOptions } from './world';
+import { createSampleWorld } from './samples';
+import { type TestAlbum, through, type World, type WorldOptions } from './world';
 
 export { expect };
 
@@ -23,11 +22,7 @@ export const test = baseTest.extend<Fixtures>({
   worldOptions: [{}, { option: true }],
 
   async world({ worldOptions }, provide) {
-    const world = await createWorld({
-      clock: movableClock('running', START),
-      mediaFrom: SAMPLE_MEDIA_DIRECTORY,
-      ...worldOptions,
-    });
+    const world = await createSampleWorld(worldOptions);
     await provide(world);
     await world.close();
   },
