@@ -4,6 +4,7 @@ import { readApiUrl } from './apiUrl';
 import { documentPicker } from './documentPicker';
 import { remotePush } from './remotePush';
 import { secureSessionStore } from './secureSessionStore';
+import { createDeviceShareServices } from './share/deviceShareServices';
 import { systemSharing } from './systemSharing';
 
 export function createDeviceServices(): AppServices {
@@ -13,5 +14,6 @@ export function createDeviceServices(): AppServices {
     push: remotePush,
     sharing: systemSharing,
     filePicker: documentPicker,
+    ...createDeviceShareServices(),
   };
 }

@@ -6,6 +6,7 @@ import { BackHandler } from 'react-native';
 import { browserFilePicker } from '../standIns/browserFilePicker';
 import { createBrowserPush } from '../standIns/browserPush';
 import { browserSessionStore } from '../standIns/browserSessionStore';
+import { createBrowserShareServices } from '../standIns/browserShareServices';
 import { browserSharing } from '../standIns/browserSharing';
 
 // The journeys share one build, and each points it at its own server.
@@ -21,5 +22,6 @@ registerRootComponent(
     push: createBrowserPush(apiUrl),
     sharing: browserSharing,
     filePicker: browserFilePicker,
+    ...createBrowserShareServices(),
   }),
 );

@@ -5,9 +5,12 @@ import { listenerOn } from '../server/apiClient';
 import { movableClock } from '../server/clock';
 import { type LocalServerOptions, startLocalServer } from '../server/localServer';
 import { loadCatalogue } from './catalogue';
+import { addCommunitySamples } from './community';
+import { addEditorialSamples } from './editorial';
 import { playHistory } from './history';
 import { SAMPLE_LISTENERS } from './listeners';
 import { storeSampleMedia } from './media';
+import { addPartySamples } from './party';
 import type { Player, Scene } from './scene';
 
 /** Enough for one whole season and half of the next. */
@@ -37,6 +40,9 @@ export async function fillWithSamples(settings: LocalServerOptions['settings'], 
 
     const scene: Scene = { server, random, players, albumIds: albums.map(({ id }) => id) };
     await playHistory(scene, firstMonday, now);
+    await addEditorialSamples(scene);
+    await addCommunitySamples(scene);
+    await addPartySamples(scene);
   } finally {
     await server.close();
   }

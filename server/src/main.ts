@@ -1,6 +1,8 @@
 /** The production entry. */
 import closeWithGrace from 'close-with-grace';
+import { createPushSender } from './activity/gorushSender';
 import { createSmtpMailer } from './auth/smtpMailer';
+import { createCatalogueServices } from './catalogue/catalogueServices';
 import { runCommand } from './commands/runCommand';
 import { createServer } from './createServer';
 import { readSettings, serverSettings } from './settings';
@@ -10,6 +12,8 @@ await runCommand(async () => {
   const server = await createServer(settings, {
     clock: { now: () => new Date() },
     mailer: createSmtpMailer(settings),
+    pushSender: createPushSender(process.env),
+    ...createCatalogueServices(process.env),
   });
   closeWithGrace({ delay: 20_000, logger: server.app.log }, async ({ err, signal }) => {
     server.app.log[err ? 'error' : 'info']({ err, signal }, 'Shutting down');

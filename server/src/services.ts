@@ -1,5 +1,6 @@
 /** What the server needs from the outside world. An entry point builds these and hands them in. */
 import type { Device } from '@runback/core/api/activity';
+import type { CatalogueServices } from './catalogue/catalogueServices';
 
 export interface Clock {
   now(): Date;
@@ -21,7 +22,7 @@ export interface PushSender {
   send(messages: PushMessage[]): Promise<{ deadTokens: string[] }>;
 }
 
-export interface Services {
+export interface Services extends CatalogueServices {
   clock: Clock;
   mailer: Mailer;
   pushSender?: PushSender;

@@ -5,11 +5,16 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { BackgroundTasks } from './BackgroundTasks';
 import { MainTabs } from './MainTabs';
 import { navigatorDefaults } from './navigatorDefaults';
+import { communityRoutes } from './routes/communityRoutes';
+import { discoverRoutes } from './routes/discoverRoutes';
 import { duelRoutes } from './routes/duelRoutes';
+import { partyRoutes } from './routes/partyRoutes';
 import { peopleRoutes } from './routes/peopleRoutes';
 import { proRoutes } from './routes/proRoutes';
+import { puzzleRoutes } from './routes/puzzleRoutes';
 import { ratingRoutes } from './routes/ratingRoutes';
 import { seasonRoutes } from './routes/seasonRoutes';
+import { shareRoutes } from './routes/shareRoutes';
 
 function renderLayout({ children }: PropsWithChildren): ReactElement {
   return (
@@ -29,6 +34,11 @@ const MainStack = createNativeStackNavigator({
     ...peopleRoutes,
     ...seasonRoutes,
     ...duelRoutes,
+    ...shareRoutes,
+    ...discoverRoutes,
+    ...communityRoutes,
+    ...partyRoutes,
+    ...puzzleRoutes,
     ...proRoutes,
   },
 });

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { LivePartyBanner } from '../components/party/LivePartyBanner';
 import { ActivityScreen } from '../screens/tabs/ActivityScreen';
 import { DiscoverScreen } from '../screens/tabs/DiscoverScreen';
 import { LeaguesScreen } from '../screens/tabs/LeaguesScreen';
@@ -9,7 +10,12 @@ import { TabBar } from './TabBar';
 
 export const MainTabs = createBottomTabNavigator({
   ...navigatorDefaults,
-  tabBar: (props) => <TabBar {...props} />,
+  tabBar: (props) => (
+    <>
+      <LivePartyBanner />
+      <TabBar {...props} />
+    </>
+  ),
   screens: {
     Discover: { screen: DiscoverScreen, linking: '' },
     Search: { screen: SearchScreen, linking: 'search' },

@@ -2,9 +2,10 @@
 import type { FilePicker } from './interfaces/filePicker';
 import type { Push } from './interfaces/push';
 import type { SessionStore } from './interfaces/sessionStore';
+import type { ShareServices } from './interfaces/shareServices';
 import type { Sharing } from './interfaces/sharing';
 
-export interface AppServices {
+export interface AppServices extends ShareServices {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   sessionStore: SessionStore;

@@ -8,6 +8,9 @@ import { useDraft } from '../../hooks/useDrafts';
 import { colors } from '../../theme';
 import { getDisplayName } from '../../utils/displayName';
 import { formatDraftProgress } from '../../utils/formatTally';
+import { NotifyButton } from '../discover/NotifyButton';
+import { DiscussButton } from '../discussion/DiscussButton';
+import { ShareRatingButton } from '../share/ShareRatingButton';
 import { Button, Column, Notice, Row } from '../ui';
 
 function RateButton({ album, hasDraft }: { album: Album; hasDraft: boolean }): ReactNode {
@@ -44,6 +47,9 @@ export function AlbumActions({ album }: { album: Album }): ReactNode {
     <Column gap="sm">
       <Row gap="sm" style={styles.buttons}>
         {album.status !== 'announced' && <RateButton album={album} hasDraft={Boolean(draft?.hasChanges)} />}
+        {album.status === 'announced' && <NotifyButton album={album} />}
+        <ShareRatingButton album={album} />
+        <DiscussButton album={album} />
       </Row>
       {album.bar === 'not_released' && <Notice icon="calendar-outline" message={t('album.notReleased')} />}
       {album.bar === 'pro_required' && (

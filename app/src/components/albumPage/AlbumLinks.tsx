@@ -4,6 +4,7 @@ import type { Album } from '@runback/core/api/catalogue';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { colors } from '../../theme';
+import { StartPartyRow } from '../party/StartPartyRow';
 import { Card, LinkRow } from '../ui';
 
 export function AlbumLinks({ album }: { album: Album }): ReactNode {
@@ -18,6 +19,7 @@ export function AlbumLinks({ album }: { album: Album }): ReactNode {
         title={t('album.challenge')}
         onPress={() => navigation.navigate('NewDuel', { albumId: album.id })}
       />
+      <StartPartyRow album={album} />
     </Card>
   );
 }

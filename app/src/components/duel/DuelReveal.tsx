@@ -8,6 +8,7 @@ import { colors } from '../../theme';
 import { getDisplayName } from '../../utils/displayName';
 import { type SettledDuel, sortBySplit } from '../../utils/settledDuel';
 import { TrackPairList } from '../ratings/TrackPairList';
+import { ShareDuelButton } from '../share/ShareDuelButton';
 import { Button, FadeIn, Screen, ScrollBody, Section, Text, TextButton } from '../ui';
 import { DuelAlbum } from './DuelAlbum';
 import { RevealCard } from './RevealCard';
@@ -82,7 +83,13 @@ export function DuelReveal({ duel }: { duel: SettledDuel }): ReactNode {
   return (
     <Screen
       title={t('duels.title')}
-      actions={!isComplete && <TextButton label={t('duels.reveal.skip')} onPress={skipReveal} />}
+      actions={
+        isComplete ? (
+          <ShareDuelButton duelId={duel.id} />
+        ) : (
+          <TextButton label={t('duels.reveal.skip')} onPress={skipReveal} />
+        )
+      }
       footer={<FadeIn isVisible={isComplete}>{rematchButton}</FadeIn>}
     >
       <ScrollBody>

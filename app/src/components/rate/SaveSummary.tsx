@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Cover } from '../album/Cover';
 import { ScoreCard } from '../albumPage/ScoreCard';
 import { XpSummary } from '../league/XpSummary';
+import { ShareRatingButton } from '../share/ShareRatingButton';
 import { Button, FadeIn, Intro, Notice, Row, Screen, ScrollBody } from '../ui';
 
 export function SaveSummary({ album, result }: { album: Album; result: SaveResult }): ReactNode {
@@ -25,6 +26,7 @@ export function SaveSummary({ album, result }: { album: Album; result: SaveResul
     />
   ) : (
     <Row gap="sm">
+      <ShareRatingButton album={album} size="large" />
       <Button fill size="large" label={t('common.done')} onPress={() => navigation.goBack()} />
     </Row>
   );

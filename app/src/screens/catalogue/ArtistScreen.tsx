@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AlbumRow } from '../../components/album/AlbumRow';
 import { AlbumScore } from '../../components/album/AlbumScore';
 import { Cover } from '../../components/album/Cover';
+import { TierListButton } from '../../components/lists/TierListButton';
 import { FollowButton } from '../../components/person/FollowButton';
 import { Column, EmptyState, PagedList, PageSkeleton, Row, Screen, Section, Text } from '../../components/ui';
 import { usePagedQuery } from '../../hooks/usePagedQuery';
@@ -22,6 +23,7 @@ function ArtistHeader({ artist }: { artist: ArtistCard }): ReactNode {
       </Text>
       <Row gap="sm">
         <FollowButton targetType="artist" {...artist} size="medium" fill />
+        <TierListButton artist={artist} />
       </Row>
       <Section title={t('artist.discography')} />
     </Column>

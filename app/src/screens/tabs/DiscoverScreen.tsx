@@ -4,6 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { AlbumRow } from '../../components/album/AlbumRow';
 import { AlbumScore } from '../../components/album/AlbumScore';
 import { ContinueRatingShelf } from '../../components/drafts/ContinueRatingShelf';
+import { PartySection } from '../../components/party/PartySection';
+import { VaultCard } from '../../components/pro/VaultCard';
+import { PuzzleCard } from '../../components/puzzle/PuzzleCard';
 import { EmptyState, QueryView, Screen, ScrollBody, Section } from '../../components/ui';
 import { useAlbumPrefetch } from '../../hooks/useAlbumPrefetch';
 import { useApiQuery } from '../../hooks/useApiQuery';
@@ -18,6 +21,9 @@ export function DiscoverScreen(): ReactNode {
     <Screen isTab title={t('tabs.Discover')}>
       <ScrollBody refreshControl={useRefreshControl()}>
         <ContinueRatingShelf />
+        <PuzzleCard />
+        <PartySection />
+        <VaultCard />
         <QueryView query={popularQuery}>
           {(albums) =>
             albums.length === 0 ? (

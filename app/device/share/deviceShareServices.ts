@@ -1,0 +1,5 @@
+import type { ShareServices } from '../../src/services/interfaces/shareServices';
+
+export function createDeviceShareServices(): ShareServices {
+  return {};
+}

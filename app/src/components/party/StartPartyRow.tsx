@@ -1,0 +1,6 @@
+import type { Album } from '@runback/core/api/catalogue';
+import type { ReactNode } from 'react';
+
+export function StartPartyRow(_props: { album: Album }): ReactNode {
+  return null;
+}

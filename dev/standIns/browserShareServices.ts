@@ -1,0 +1,5 @@
+import type { ShareServices } from '@runback/app/src/services/interfaces/shareServices';
+
+export function createBrowserShareServices(): ShareServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PushSender } from '../services';
+
+export function createPushSender(_environment: NodeJS.ProcessEnv): PushSender | undefined {
+  return undefined;
+}

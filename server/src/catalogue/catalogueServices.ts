@@ -1,0 +1,5 @@
+export type CatalogueServices = object;
+
+export function createCatalogueServices(_environment: NodeJS.ProcessEnv): CatalogueServices {
+  return {};
+}
