@@ -21,5 +21,6 @@ export default defineConfig({
   projects: [
     { name: 'journeys', testDir: 'journeys' },
     { name: 'screens', testDir: 'screens', timeout: 300_000 },
+    { name: 'release', testDir: 'release', timeout: 600_000 },
   ],
 });
