@@ -2,3 +2,4 @@
 import { fileURLToPath } from 'node:url';
 
 export const MIGRATIONS_DIR = fileURLToPath(new URL('../migrations', import.meta.url));
+export const CONSOLE_DIR = fileURLToPath(new URL('../../admin/dist', import.meta.url));

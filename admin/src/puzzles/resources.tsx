@@ -1,0 +1,3 @@
+import type { ConsoleResource } from '../api/resource';
+
+export const puzzleResources: ConsoleResource[] = [];
