@@ -45,7 +45,12 @@ export async function createDatabase(
 }
 
 export async function dropDatabase(name: string): Promise<void> {
-  await onServer(`drop database if exists ${pg.escapeIdentifier(name)} with (force)`);
+  // `with (force)` fails for a role that is not a superuser while an autovacuum worker is connected.
+  await onServer(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await onServer(`drop database if exists ${pg.escapeIdentifier(name)}`);
 }
 
 /** Makes and fills a database unless it exists. It gets its name last, so a broken fill is done again. */
