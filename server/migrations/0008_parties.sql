@@ -37,18 +37,6 @@ create table party_scores (
   foreign key (party_id, user_id) references party_members on delete cascade
 );
 
--- A party score that the server copies to a draft has the party's ID as its writer. The client that sent it has
--- no stamp to list in a Save's `seen`, so every Save clears these edits.
-create function clear_party_edits() returns trigger language plpgsql as $$
-begin
-  update draft_edits set edit = null
-  where user_id = new.user_id and album_id = new.album_id and edit is not null
-    and exists (select from parties where id = writer);
-  return null;
-end $$;
-create trigger clear_party_edits after insert or update of score on ratings
-for each row execute function clear_party_edits();
-
 -- In the shape that @socket.io/postgres-adapter expects.
 create table socket_io_attachments (
   id bigserial unique,
