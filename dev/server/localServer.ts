@@ -1,11 +1,14 @@
 /** The real server with stand-ins handed in. Dev, the samples, the tests and the benchmark all use it. */
+import { createAppleIdClient } from '@runback/server/auth/appleIdClient';
 import { createSmtpMailer } from '@runback/server/auth/smtpMailer';
 import { createServer, type Server } from '@runback/server/createServer';
 import type { Services } from '@runback/server/services';
 import type { Settings } from '@runback/server/settings';
 import getPort from 'get-port';
+import { type AppleIssuer, createAppleIssuer } from './appleIssuer';
 import type { MovableClock } from './clock';
 import { localSettings } from './localSettings';
+import { createLocalStore, type LocalStore } from './localStore';
 import { type Mail, type Mailbox, openMailbox } from './mailbox';
 import { createPushRelay, type PushRelay } from './pushRelay';
 
@@ -25,6 +28,8 @@ export interface LocalServer extends Server {
   clock: MovableClock;
   mailbox: Mailbox;
   pushes: PushRelay;
+  appleIssuer: AppleIssuer;
+  store: LocalStore;
 }
 
 export async function startLocalServer({
@@ -37,13 +42,19 @@ export async function startLocalServer({
   const mailbox = await openMailbox(onMail);
   const pushes = createPushRelay();
   const settings = localSettings({ SMTP_URL: mailbox.url, PORT: await freePort(), ...options.settings });
+  const appleIssuer = createAppleIssuer(settings.PUBLIC_URL, clock);
+  const store = createLocalStore(clock);
   const server = await createServer(settings, {
     clock,
     mailer: createSmtpMailer(settings),
     pushSender: pushes,
+    appleId: createAppleIdClient(appleIssuer.clientSettings),
+    purchaseVerifiers: { appStore: store },
     ...services,
   });
   pushes.serveOn(server.app);
+  store.registerRoutes(server.app, server.db);
+  await appleIssuer.registerRoutes(server.app);
 
   const local: LocalServer = {
     ...server,
@@ -52,6 +63,8 @@ export async function startLocalServer({
     clock,
     mailbox,
     pushes,
+    appleIssuer,
+    store,
     async close() {
       await server.close();
       await mailbox.close();

@@ -5,6 +5,7 @@ import { createSmtpMailer } from './auth/smtpMailer';
 import { createCatalogueServices } from './catalogue/catalogueServices';
 import { runCommand } from './commands/runCommand';
 import { createServer } from './createServer';
+import { createStoreServices } from './pro/storeServices';
 import { readSettings, serverSettings } from './settings';
 
 await runCommand(async () => {
@@ -14,6 +15,7 @@ await runCommand(async () => {
     mailer: createSmtpMailer(settings),
     pushSender: createPushSender(process.env),
     ...createCatalogueServices(process.env),
+    ...createStoreServices(process.env),
   });
   closeWithGrace({ delay: 20_000, logger: server.app.log }, async ({ err, signal }) => {
     server.app.log[err ? 'error' : 'info']({ err, signal }, 'Shutting down');

@@ -1,6 +1,8 @@
 /** What the server needs from the outside world. An entry point builds these and hands them in. */
 import type { Device } from '@runback/core/api/activity';
+import type { AppleIdClient } from './auth/appleIdClient';
 import type { CatalogueServices } from './catalogue/catalogueServices';
+import type { PurchaseVerifiers } from './pro/purchaseVerifier';
 
 export interface Clock {
   now(): Date;
@@ -26,4 +28,6 @@ export interface Services extends CatalogueServices {
   clock: Clock;
   mailer: Mailer;
   pushSender?: PushSender;
+  appleId?: AppleIdClient;
+  purchaseVerifiers?: PurchaseVerifiers;
 }

@@ -4,6 +4,7 @@ import { COUNTRY_NAMES } from '../countries';
 import { TIERS } from '../league';
 import { MUSIC_SERVICES } from '../musicServices';
 import { NOTIFICATION_TOPICS } from '../notifications';
+import { STORES } from '../pro';
 import { route } from './route';
 import { count, instant, person } from './shapes';
 
@@ -64,6 +65,35 @@ export const verifyCode = route({
   reply: signedIn,
 });
 
+/** The link at which the app receives the result of Apple's sign-in page. */
+export const APPLE_RETURN_URL = 'runback://auth/apple';
+
+export const startAppleSignIn = route({
+  method: 'POST',
+  path: '/auth/apple/start',
+  summary: 'Create a single-use request for Apple sign-in',
+  access: 'public',
+  reply: z.object({
+    authorizationUrl: z.url(),
+    clientId: z.string(),
+    state: z.string(),
+    nonce: z.string().describe('A secret that only the app keeps. authorizationUrl has its SHA-256 hash'),
+  }),
+});
+
+export const signInWithApple = route({
+  method: 'POST',
+  path: '/auth/apple',
+  summary: "Exchange Apple's identity token for a session",
+  access: 'public',
+  body: z.object({
+    identityToken: z.string().min(1).max(8000),
+    authorizationCode: z.string().min(1).max(1000),
+    nonce: z.string().min(1).max(100),
+  }),
+  reply: signedIn,
+});
+
 export const signOut = route({ method: 'POST', path: '/auth/sign-out', summary: 'Revoke this session' });
 
 export const getMe = route({ method: 'GET', path: '/me', summary: 'The signed-in listener', reply: me });
@@ -81,4 +111,25 @@ export const updateMe = route({
     })
     .partial(),
   reply: me,
+});
+
+export const deleteMe = route({
+  method: 'DELETE',
+  path: '/me',
+  summary: 'Delete my account. Final ratings stay in the statistics, anonymised',
+});
+
+const serverConfig = z.object({
+  hasAppleSignIn: z.boolean(),
+  stores: z.array(z.enum(STORES)).describe('The stores whose purchases this server can verify'),
+  links: z.object({ terms: z.url().nullable(), privacy: z.url().nullable(), support: z.url().nullable() }),
+});
+export type ServerConfig = z.infer<typeof serverConfig>;
+
+export const getServerConfig = route({
+  method: 'GET',
+  path: '/config',
+  summary: "The optional services that are set up, and the operator's links",
+  access: 'public',
+  reply: serverConfig,
 });

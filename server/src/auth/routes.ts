@@ -1,13 +1,15 @@
-/** Signing in by a mailed code, and out again. */
+/** Signing in by a mailed code or with Apple, and signing out. */
 import { requestCode, signOut, verifyCode } from '@runback/core/api/account';
 import { findOrCreateUser, readMe } from '../account/users';
 import type { Feature } from '../feature';
 import { hourlyLimit } from '../http/hourlyLimit';
 import { badInput, Refusal } from '../http/refusal';
+import { registerAppleRoutes } from './appleRoutes';
 import { CODE_MINUTES, issueCode, redeemCode } from './codes';
 import { openSession, revokeSession } from './sessions';
 
-export const authFeature: Feature = ({ db, pool, services, handle, whenDue }) => {
+export const authFeature: Feature = async (host) => {
+  const { db, pool, services, handle, whenDue } = host;
   const limitClient = hourlyLimit(pool, 'sign-in codes from this network', 300);
   const limitAddress = hourlyLimit(pool, 'sign-in codes for this address', 5);
 
@@ -35,6 +37,8 @@ export const authFeature: Feature = ({ db, pool, services, handle, whenDue }) =>
     const id = await findOrCreateUser(db, email, now);
     return { token: await openSession(db, id, now), user: await readMe(db, { id, now }) };
   });
+
+  await registerAppleRoutes(host);
 
   handle(signOut, ({ session }) => revokeSession(db, session));
 
