@@ -7,6 +7,7 @@ import type { Metal } from '@runback/core/trophy';
 import { avatarPalette, palette } from './palette';
 
 export const colors = {
+  backdrop: palette.black,
   page: palette.navy950,
   card: palette.navy900,
   raised: palette.navy800,

@@ -1,5 +1,6 @@
 /** Raw colour values. Components use the semantic tokens built from them. */
 export const palette = {
+  black: '#000000',
   navy950: '#08090E',
   navy900: '#111320',
   navy800: '#1A1D2D',

@@ -32,7 +32,7 @@ export function FollowButton({
     <Button
       label={label}
       accessibilityLabel={`${label} ${name}`}
-      variant={isFollowed ? 'secondary' : 'primary'}
+      variant={isFollowed ? 'secondary' : 'tonal'}
       icon={isFollowed ? 'checkmark' : 'add'}
       size={size}
       fill={fill}

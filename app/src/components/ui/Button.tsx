@@ -10,6 +10,7 @@ import { Touchable } from './Touchable';
 const VARIANTS = {
   primary: { backgroundColor: colors.accent, color: colors.onAccent },
   secondary: { backgroundColor: colors.raised, color: colors.text },
+  tonal: { backgroundColor: colors.control, color: colors.accent },
   danger: { backgroundColor: colors.danger, color: colors.onAccent },
 };
 

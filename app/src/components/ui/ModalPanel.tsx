@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
+  Pressable,
   ScrollView,
   type StyleProp,
   StyleSheet,
@@ -11,7 +12,7 @@ import {
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durations, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -45,6 +46,7 @@ export function ModalPanel({
 }: ModalPanelProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const frame = useSafeAreaFrame();
   // react-native-modal replaces a duration of 0 with its default.
   const duration = useReducedMotion() ? 1 : durations.normal;
   const isAtBottom = position === 'bottom';
@@ -53,7 +55,9 @@ export function ModalPanel({
     <Modal
       isVisible={isOpen}
       aria-label={title}
-      onBackdropPress={onClose}
+      customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
+      deviceWidth={frame.width}
+      deviceHeight={frame.height}
       onBackButtonPress={onClose}
       onModalHide={() => onClosed?.()}
       animationIn={isAtBottom ? 'slideInUp' : 'fadeIn'}
@@ -104,6 +108,7 @@ export function ModalPanel({
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop, outlineStyle: 'solid', outlineWidth: 0 },
   container: { flex: 1, pointerEvents: 'box-none' },
   panel: { flexShrink: 1, backgroundColor: colors.card },
   header: { paddingLeft: spacing.gutter, paddingRight: spacing.md, paddingVertical: spacing.md },
