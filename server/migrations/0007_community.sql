@@ -50,6 +50,9 @@ begin
   perform from posts where id = any(root_ids || post_ids) order by sequence_number for update;
 
   delete from post_reports where post_id = any(post_ids);
+  -- The link of a 'replied' notification ends with the reply's id.
+  delete from notifications using posts
+  where posts.id = any(post_ids) and actor_id = posts.user_id and right(link, 36) = posts.id::text;
   delete from posts where id = any(post_ids) and kind = 'reply';
   update posts set user_id = null, body = null, is_hidden = false, reported_at = null, edited_at = null
   where id = any(post_ids);

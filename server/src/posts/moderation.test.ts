@@ -1,5 +1,6 @@
 import { listReportedPosts, removePost, restorePost } from '@runback/core/api/moderation';
 import { getPost, listPosts } from '@runback/core/api/posts';
+import { createEditor } from '@runback/test/editor';
 import { postReply, postReview, postThread, reportAsSpam, reportFromNewAccounts } from '@runback/test/posts';
 import { allPages, refusal, test as serverTest } from '@runback/test/serverTest';
 import { rate } from '@runback/test/world';
@@ -10,11 +11,7 @@ const test = serverTest.extend({
   author: async ({ world }, provide) => provide(await world.listener()),
   reader: async ({ world }, provide) => provide(await world.listener()),
   album: async ({ world }, provide) => provide(await world.album()),
-  async editor({ world }, provide) {
-    const editor = await world.listener();
-    await world.query('update users set is_editor = true where id = $1', editor.id);
-    await provide(editor);
-  },
+  editor: async ({ world }, provide) => provide(await createEditor(world)),
   async review({ author, album }, provide) {
     await rate(author, album, 8);
     const { id } = await postReview(author, album);

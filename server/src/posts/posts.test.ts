@@ -170,6 +170,15 @@ describe('deletion', () => {
     expect(await listPosts(reader, album, 'thread')).toMatchObject([{ status: 'published' }]);
   });
 
+  test('deleting a reply deletes its notification and no other', async ({ author, reader, album }) => {
+    const thread = await postThread(author, album);
+    const keptReply = await postReply(reader, thread, 'Kept');
+    await reader.call(api.deletePost, { params: await postReply(reader, thread, 'Deleted') });
+    expect(await allPages(author, listNotifications)).toMatchObject([
+      { link: expect.stringContaining(keptReply.id) },
+    ]);
+  });
+
   test('a deleted post remains as a tombstone until its last reply is deleted', async ({
     world,
     author,

@@ -13,7 +13,8 @@ import { isBlockedEitherWay } from '../people/blocks';
 const TOP_ALBUM_COUNT = sql.lit(10);
 const TOP_ARTIST_COUNT = sql.lit(5);
 const RESCORED_ALBUM_COUNT = sql.lit(5);
-const HISTORY_POINT_COUNT = sql.lit(24);
+const HISTORY_POINT_COUNT = sql.lit(7);
+const ALBUM_HISTORY_POINT_COUNT = sql.lit(24);
 
 // The fragments below read `rated` and `saves`, the common table expressions of `readTaste`.
 const GROUP_COLUMNS = sql`count(*) as "ratingCount", round(avg(score), 1) as "averageScore"`;
@@ -35,7 +36,7 @@ const HISTORY = sql`select round(avg(score), 1) as score, max(at) as at
   group by bucket order by bucket`;
 
 const ALBUM_HISTORY = sql`select score, at from (
-    select * from score_history where rating_id = rated.id order by id desc limit ${HISTORY_POINT_COUNT}
+    select * from score_history where rating_id = rated.id order by id desc limit ${ALBUM_HISTORY_POINT_COUNT}
   ) latest order by id`;
 
 const RESCORED_ALBUMS = sql`select ${albumJson('rated.album_id')} as album, score, ${jsonList(ALBUM_HISTORY)} as history
