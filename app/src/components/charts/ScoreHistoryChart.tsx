@@ -16,7 +16,9 @@ export function ScoreHistoryChart({ history }: { history: { score: number; at: s
   const { width, onLayout } = useLayoutWidth();
   const scores = history.map(({ score }) => score);
   const minScore = Math.min(...scores);
-  const scoreRange = Math.max(1, Math.max(...scores) - minScore);
+  const maxScore = Math.max(...scores);
+  const scoreRange = Math.max(1, maxScore - minScore);
+  const baselineScore = (minScore + maxScore - scoreRange) / 2;
   const stepX = (width - 2 * PADDING.horizontal) / Math.max(1, history.length - 1);
 
   const points = history.map((entry, index) => ({
@@ -26,7 +28,7 @@ export function ScoreHistoryChart({ history }: { history: { score: number; at: s
     y:
       CHART_HEIGHT -
       PADDING.bottom -
-      ((entry.score - minScore) / scoreRange) * (CHART_HEIGHT - PADDING.top - PADDING.bottom),
+      ((entry.score - baselineScore) / scoreRange) * (CHART_HEIGHT - PADDING.top - PADDING.bottom),
   }));
   const endPoints = points.filter(({ index }) => index === 0 || index === points.length - 1);
   const labelledPoints = points.length <= MAX_LABELLED_POINTS ? points : endPoints;

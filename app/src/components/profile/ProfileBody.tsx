@@ -3,6 +3,8 @@ import type { Profile } from '@runback/core/api/people';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../contexts/AccountContext';
+import { ListsPreview } from '../lists/ListsPreview';
+import { TastePreview } from '../taste/TastePreview';
 import { CabinetPreview } from '../trophy/CabinetPreview';
 import { PageSkeleton, QueryScrollView } from '../ui';
 import { MyProfileLinks } from './MyProfileLinks';
@@ -21,6 +23,8 @@ export function ProfileBody({ query }: { query: UseQueryResult<Profile> }): Reac
           {!profile.isBlocked && (
             <>
               <CabinetPreview userId={profile.person.id} />
+              <TastePreview userId={profile.person.id} />
+              <ListsPreview userId={profile.person.id} />
               <RecentRatings userId={profile.person.id} />
             </>
           )}

@@ -3,12 +3,16 @@ import { FOLLOW_SIDES, type Profile } from '@runback/core/api/people';
 import { countryName } from '@runback/core/countries';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useAccount } from '../../contexts/AccountContext';
 import { spacing } from '../../theme';
 import { formatCount } from '../../utils/formatNumbers';
 import { joinDetails } from '../../utils/formatText';
 import { PersonView } from '../person/PersonView';
 import { Card, Row, Text, Touchable } from '../ui';
+import { AvatarButton } from './AvatarButton';
+
+const AVATAR_SIZE = 88;
 
 function CountLink({
   label,
@@ -33,6 +37,7 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { person, country, leagueTier, xp } = profile;
+  const isCurrentUser = useAccount().userId === person.id;
   const detail = joinDetails(
     country && countryName(country),
     t(`league.name.${leagueTier}`),
@@ -41,14 +46,21 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
 
   return (
     <>
-      <PersonView
-        person={person}
-        detail={detail}
-        isStacked
-        showsOwnHandle
-        avatarSize={88}
-        nameVariant="title"
-      />
+      <View>
+        <PersonView
+          person={person}
+          detail={detail}
+          isStacked
+          showsOwnHandle
+          avatarSize={AVATAR_SIZE}
+          nameVariant="title"
+        />
+        {isCurrentUser && (
+          <View style={styles.avatarButton}>
+            <AvatarButton hasAvatar={person.avatarUrl !== null} />
+          </View>
+        )}
+      </View>
       <Card isDense>
         <Row>
           <CountLink
@@ -71,5 +83,6 @@ export function ProfileHeader({ profile }: { profile: Profile }): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  avatarButton: { position: 'absolute', top: AVATAR_SIZE * 0.6, left: '50%', marginLeft: spacing.md },
   count: { flex: 1, alignItems: 'center', paddingVertical: spacing.sm },
 });
