@@ -12,6 +12,9 @@ export const GRID_SIZES = [4, 6, 9, 13, 20, 32] as const;
 
 export const MAX_GUESS_COUNT = GRID_SIZES.length;
 
+/** A grid's cells are RGBA. */
+export const BYTES_PER_CELL = 4;
+
 /** Returns the UTC date of `time` as YYYY-MM-DD. */
 export function getPuzzleDay(time: Date): string {
   return time.toISOString().slice(0, 'YYYY-MM-DD'.length);

@@ -1,13 +1,11 @@
 /** Builds a round's reply. This is the only place that decides what a player sees of the answer. */
 import type { PuzzleRound } from '@runback/core/api/puzzle';
-import { MAX_GUESS_COUNT } from '@runback/core/puzzle';
+import { BYTES_PER_CELL, MAX_GUESS_COUNT } from '@runback/core/puzzle';
 import { sql } from 'kysely';
 import type { Db } from '../db/connect';
 import { first, type Sql } from '../db/query';
 import { albumJson } from '../db/shapes';
 import { orNotFound } from '../http/refusal';
-
-const BYTES_PER_CELL = 4;
 
 /** `roundQuery` selects at most one row, with the columns of `puzzle_rounds` that are read here. */
 export async function findRound(db: Db, roundQuery: Sql): Promise<PuzzleRound | null> {

@@ -1,1 +1,41 @@
-export const puzzleStrings = {};
+export const puzzleStrings = {
+  puzzle: {
+    dailyTitle: 'Daily puzzle',
+    unlimitedTitle: 'Unlimited puzzles',
+    prompt: 'Guess the album from its cover',
+    instructions: 'Which album is this? The cover gets sharper with each wrong guess or skip.',
+    gridLabel: 'Pixelated album cover, {{size}} by {{size}} blocks',
+    status: {
+      playing: 'Guess {{guessNumber}} of {{total}}',
+      solved: 'Solved on guess {{guessNumber}}',
+      failed: 'Out of guesses',
+    },
+    worth: 'Worth {{xp, number}} XP',
+    guess: 'Guess',
+    skip: 'Skip',
+    giveUp: 'Give up',
+    pickerTitle: 'Which album is it?',
+    guesses: 'Your guesses',
+    skipped: 'Skipped',
+    wrong: 'Wrong',
+    correct: 'Correct',
+    notSolved: 'Not solved yet. {{status}}',
+    playDaily: "Play today's puzzle",
+    startRound: 'Start a round',
+    playUnlimited: 'Play unlimited',
+    nextCover: 'Next cover',
+    nextDaily: 'New puzzle in {{span}}',
+    empty: {
+      title: 'No puzzle yet',
+      message: 'The puzzle starts as soon as albums have covers. Check back later.',
+    },
+    locked: {
+      title: "Today's puzzle comes first",
+      message: 'Finish the daily puzzle to unlock unlimited rounds.',
+    },
+    unlocked: {
+      title: 'Keep guessing',
+      message: 'Play as many covers as you like. Each one you solve earns {{xp, number}} XP.',
+    },
+  },
+};
