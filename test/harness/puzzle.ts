@@ -1,6 +1,7 @@
 /** Set-up and steps that the puzzle's server and browser tests share. */
 import {
   getDailyPuzzle,
+  getUnlimitedPuzzle,
   type GuessResult,
   type PuzzleRound,
   submitPuzzleGuess,
@@ -27,6 +28,12 @@ export async function createCoveredAlbum(
 export async function getDailyRound(user: Listener): Promise<PuzzleRound> {
   const { round } = await user.call(getDailyPuzzle, {});
   if (!round) throw new Error('GET /puzzle/daily returned no round');
+  return round;
+}
+
+export async function getUnlimitedRound(user: Listener): Promise<PuzzleRound> {
+  const { round } = await user.call(getUnlimitedPuzzle, {});
+  if (!round) throw new Error('GET /puzzle/unlimited returned no round');
   return round;
 }
 
