@@ -4,7 +4,7 @@ import type { AlbumCard, Page } from '@runback/core/api/shapes';
 import { sql } from 'kysely';
 import { z } from 'zod';
 import type { Db } from '../db/connect';
-import { all, first } from '../db/query';
+import { all, first, type Sql } from '../db/query';
 import { albumColumns, albumJson } from '../db/shapes';
 import { descending, type Paged, toPage } from '../http/paging';
 import { orNotFound, wrongState } from '../http/refusal';
@@ -15,12 +15,15 @@ interface DayChange {
   today: string;
 }
 
+/** One index lookup. PostgreSQL plans `exists` on a single day as a scan, which reads every row if it finds none. */
+const LATEST_PLAYED_DAY: Sql<string> = sql`coalesce((select max(day) from puzzle_rounds), '-infinity')`;
+
 export async function listPuzzleDays(db: Db, today: string, cursor?: string): Promise<Page<ScheduledPuzzle>> {
   const paging = descending([sql`day`], z.tuple([puzzleDay]), cursor);
   const rows = await all<Paged<ScheduledPuzzle>>(
     db,
     sql`select day, ${albumJson('puzzle.album_id')} as album, is_editor_pick as "isEditorPick", ${paging.cursor},
-        day < ${today} or (day = ${today} and exists (select from puzzle_rounds where day = ${today})) as "isLocked"
+        day < ${today} or day = ${LATEST_PLAYED_DAY} as "isLocked"
       from puzzle_days puzzle where ${paging.isPast} ${paging.orderAndLimit}`,
   );
   return toPage(rows);
@@ -29,7 +32,7 @@ export async function listPuzzleDays(db: Db, today: string, cursor?: string): Pr
 /** The caller holds the lock on the day's row, so no first guess can commit after this check. */
 async function requireEditableDay(tx: Db, { day, today }: DayChange): Promise<void> {
   if (day < today) throw wrongState('puzzle_locked', 'That day is over. Days change at midnight UTC.');
-  if (await first(tx, sql`select from puzzle_rounds where day = ${day} limit 1`))
+  if (await first(tx, sql`select where ${day} = ${LATEST_PLAYED_DAY}`))
     throw wrongState('puzzle_locked', "People have started guessing, so that day's album can't change.");
 }
 
