@@ -39,7 +39,7 @@ export async function getUnlimitedRound(user: Listener): Promise<PuzzleRound> {
 
 /** Reads the answer from the database, because the API withholds it. */
 export async function getAnswer(
-  world: World,
+  world: Pick<World, 'query'>,
   round: PuzzleRound,
 ): Promise<{ id: string; title: string; coverUrl: string }> {
   const [album] = await world.query<{ id: string; title: string; coverUrl: string }>(

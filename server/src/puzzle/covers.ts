@@ -1,7 +1,6 @@
 /** Reduces covers to the colour grids that rounds display. */
 import { basename, join } from 'node:path';
 import { GRID_SIZES } from '@runback/core/puzzle';
-import type { FastifyBaseLogger } from 'fastify';
 import sharp from 'sharp';
 import type { Db } from '../db/connect';
 
@@ -12,7 +11,7 @@ function createGrid(filePath: string, size: number): Promise<Buffer> {
   return sharp(filePath).resize(size, size, { fit: 'cover' }).flatten().ensureAlpha().raw().toBuffer();
 }
 
-export function createCoverPixelator(mediaDirectory: string, log: FastifyBaseLogger): PixelateCover {
+export function createCoverPixelator(mediaDirectory: string, log: Pick<Console, 'warn'>): PixelateCover {
   async function createGrids(coverUrl: string): Promise<Buffer[] | null> {
     const filePath = join(mediaDirectory, basename(coverUrl));
     try {
