@@ -36,7 +36,9 @@ export function connect(url: string, onLost: (error: Error) => void): { db: Db; 
     max: POOL_SIZE,
     connectionTimeoutMillis: 15_000,
     idleTimeoutMillis: 300_000,
-    options: '-c timezone=UTC -c jit=off',
+    // A prepared statement is planned for the average user's few rows. At the default random_page_cost of 4
+    // the planner then sorts all of a user's rows, instead of reading one page of them in index order.
+    options: '-c timezone=UTC -c jit=off -c random_page_cost=1.1',
     types,
   });
   // The pool reports idle connections only. One that is lost while in use reports for itself.
