@@ -1,5 +1,7 @@
 import type { ShareServices } from '../../src/services/interfaces/shareServices';
+import { loadBrandAssets } from './brandAssets';
+import { webViewEncoder } from './webViewEncoder';
 
 export function createDeviceShareServices(): ShareServices {
-  return {};
+  return { loadBrandAssets, videoEncoder: webViewEncoder };
 }
