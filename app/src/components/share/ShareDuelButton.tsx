@@ -1,5 +1,16 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from '../ui';
 
-export function ShareDuelButton(_props: { duelId: string }): ReactNode {
-  return null;
+export function ShareDuelButton({ duelId }: { duelId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="share-outline"
+      label={t('share.shareDuel')}
+      onPress={() => navigation.navigate('ShareDuel', { id: duelId })}
+    />
+  );
 }
