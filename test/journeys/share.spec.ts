@@ -21,7 +21,10 @@ const CENTERED_COVER = { left: 300, top: 360, width: 480, height: 480 };
 const RUNNING_MEAN = { left: 360, top: 1100, width: 360, height: 180 };
 const CURRENT_TRACK = { left: 130, top: 1326, width: 820, height: 60 };
 
-/** Covers the cover's rounded corners and the compression. */
+/** A drag starts on an animation frame after the touch. */
+const DRAG_ACTIVATION_MS = 400;
+
+/** Allows for the cover's rounded corners and for lossy compression. */
 const MAX_COVER_DIFFERENCE = 10;
 
 async function getCoverDifference(world, user, album, frame) {
@@ -108,6 +111,7 @@ test.describe('sharing @share', () => {
     await handle.tap({ trial: true });
     const { x, y } = await handle.boundingBox();
     const touch = await startTouch(page, { x: x + 20, y: y + 20 });
+    await page.waitForTimeout(DRAG_ACTIVATION_MS);
     await touch.moveTo({ x: x + 20, y: y - 40 }, 12);
     await touch.release();
     await expect(findButton(page, 'Move Song 2 up')).toBeDisabled();

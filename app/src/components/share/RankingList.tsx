@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { playTickHaptic } from '../../services/haptics';
 import type { ScoredTrack } from '../../services/share/sharedRating';
 import { colors, getScoreColor, spacing, TOUCH_TARGET_SIZE } from '../../theme';
 import { Column, Icon, IconButton, ListRow, Row, Text } from '../ui';
@@ -78,10 +79,12 @@ export function RankingList({ ranking, onReorder }: RankingListProps): ReactNode
           renderItem={({ item, index }) => (
             <RankingRow track={item} rank={index + 1} onMoveUp={() => moveTrack(item.id, index - 1)} />
           )}
+          onOrderChange={playTickHaptic}
           onDragEnd={({ data }) => onReorder(data.map(({ id }) => id))}
           scrollableRef={scrollRef}
           customHandle
           dragActivationDelay={0}
+          dragActivationFailOffset={TOUCH_TARGET_SIZE}
           activeItemScale={1}
           overDrag="vertical"
         />
