@@ -1,8 +1,10 @@
-/** Reading and changing my account. */
-import { getMe, getServerConfig, updateMe } from '@runback/core/api/account';
+/** Reading, changing and deleting my account, and the server's public configuration. */
+import { deleteMe, getMe, getServerConfig, updateMe } from '@runback/core/api/account';
 import { seasonAt } from '@runback/core/calendar';
 import { STORES } from '@runback/core/pro';
+import { transact } from '../db/query';
 import type { Feature } from '../feature';
+import { deleteAccount } from './deleteAccount';
 import { changeMe, readMe } from './users';
 
 export const accountFeature: Feature = ({ db, settings, services, firstMonday, handle }) => {
@@ -24,4 +26,6 @@ export const accountFeature: Feature = ({ db, settings, services, firstMonday, h
     await changeMe(db, viewer, body, seasonAt(firstMonday, now));
     return readMe(db, viewer);
   });
+
+  handle(deleteMe, ({ viewer }) => transact(db, (tx) => deleteAccount(tx, viewer, settings.MEDIA_DIR)));
 };
