@@ -2,10 +2,17 @@
 import { createApp } from '@runback/app/App';
 import { createDeviceServices } from '@runback/app/device/deviceServices';
 import { registerRootComponent } from 'expo';
+import { chooseInAlert } from '../standIns/alertDialog';
+import { createLocalBilling } from '../standIns/localBilling';
 import { createLocalNotificationPush } from '../standIns/localNotificationPush';
 
 const deviceServices = createDeviceServices();
+const { apiUrl } = deviceServices;
 
 registerRootComponent(
-  createApp({ ...deviceServices, push: createLocalNotificationPush(deviceServices.apiUrl) }),
+  createApp({
+    ...deviceServices,
+    billing: createLocalBilling({ apiUrl, customerId: 'phone', chooseOption: chooseInAlert }),
+    push: createLocalNotificationPush(apiUrl),
+  }),
 );

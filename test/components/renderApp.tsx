@@ -3,6 +3,7 @@ import { createApp } from '@runback/app/App';
 import { createApiCaller, createHttpClient } from '@runback/app/src/services/api/httpClient';
 import { configure, renderAsync } from '@testing-library/react-native';
 import { Linking } from 'react-native';
+import { createBillingStub } from './billingStub';
 
 const { apiUrl, sessions } = JSON.parse(process.env.COMPONENT_TEST_SERVER);
 
@@ -24,6 +25,8 @@ export async function renderApp(path: string, { user = getSampleUser(), services
       saveSession: jest.fn(),
       clearSession: jest.fn(),
     },
+    appleAuth: { requestCredential: async () => null },
+    billing: createBillingStub(),
     push: {
       getPermission: async () => 'undetermined',
       register: async () => null,

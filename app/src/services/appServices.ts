@@ -1,4 +1,6 @@
 /** The platform services that an entry point passes to `createApp`. */
+import type { AppleAuth } from './interfaces/appleAuth';
+import type { Billing } from './interfaces/billing';
 import type { FilePicker } from './interfaces/filePicker';
 import type { Push } from './interfaces/push';
 import type { SessionStore } from './interfaces/sessionStore';
@@ -9,6 +11,8 @@ export interface AppServices extends ShareServices {
   /** The server's base URL, without a trailing slash. */
   apiUrl: string;
   sessionStore: SessionStore;
+  appleAuth: AppleAuth;
+  billing: Billing;
   push: Push;
   sharing: Sharing;
   filePicker: FilePicker;

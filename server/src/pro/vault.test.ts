@@ -1,6 +1,7 @@
 import { getAlbum } from '@runback/core/api/catalogue';
-import { listVaultAlbums, submitPurchase } from '@runback/core/api/pro';
+import { listVaultAlbums } from '@runback/core/api/pro';
 import { allPages, refusal, test } from '@runback/test/serverTest';
+import { subscribeUser } from '@runback/test/subscriptions';
 import { rate } from '@runback/test/world';
 import { range } from 'lodash-es';
 import { expect } from 'vitest';
@@ -20,15 +21,10 @@ test('the vault lists only vault albums, most recently added first, across pages
 test('a vault rating is kept and is read-only after a lapse', async ({ world }) => {
   const user = await world.listener();
   const album = await world.album({ status: 'vault' });
-  const { token } = world.store.createSubscription('customer', {
-    planId: 'monthly',
-    accountId: user.id,
-    state: 'active',
-  });
-  await user.call(submitPurchase, { body: { store: 'appStore', token } });
+  await subscribeUser(world, user);
   await rate(user, album, 8);
 
-  await world.store.setState(world.db, 'customer', 'lapsed');
+  await world.store.setState(world.db, user.id, 'lapsed');
 
   expect(await refusal(rate(user, album, 9))).toBe('403 pro_required');
   expect((await user.call(getAlbum, { params: album })).myRating.score).toBe(8);

@@ -4,7 +4,9 @@ import { validate as isValidEmail } from 'email-validator';
 import { useFormik } from 'formik';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AppleSignInButton } from '../../components/auth/AppleSignInButton';
 import { Logo } from '../../components/auth/Logo';
+import { LegalLinks } from '../../components/settings/LegalLinks';
 import { Button, Column, Screen, ScrollBody, Text, TextField } from '../../components/ui';
 import { usePublicApi } from '../../hooks/usePublicApi';
 import type { AuthParamList } from '../../navigation/AuthNavigation';
@@ -51,6 +53,7 @@ export function SignInScreen(): ReactNode {
             isLoading={form.isSubmitting}
             onPress={form.handleSubmit}
           />
+          <AppleSignInButton />
         </>
       }
     >
@@ -64,6 +67,7 @@ export function SignInScreen(): ReactNode {
             {t('signIn.tagline')}
           </Text>
         </Column>
+        <LegalLinks />
       </ScrollBody>
     </Screen>
   );

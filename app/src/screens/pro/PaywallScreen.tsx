@@ -1,28 +1,23 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { MONTHLY_ALBUMS, OPEN_ALBUMS } from '@runback/core/quota';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, ScrollBody } from '../../components/ui';
+import { ProMembership } from '../../components/pro/ProMembership';
+import { ProOffer } from '../../components/pro/ProOffer';
+import { Screen } from '../../components/ui';
 import { useCurrentUser } from '../../hooks/useCurrentUser';
 import type { PaywallReason } from '../../hooks/useErrorHandler';
-import { formatDate } from '../../utils/formatTime';
 
 export function PaywallScreen({
   route,
 }: StaticScreenProps<{ reason?: PaywallReason } | undefined>): ReactNode {
   const { t } = useTranslation();
-  const { quota } = useCurrentUser();
-  const reason = route.params?.reason ?? 'upgrade';
-  const values = { openCount: OPEN_ALBUMS, monthlyCount: MONTHLY_ALBUMS, date: formatDate(quota.renewsAt) };
+  const { isPro } = useCurrentUser();
+  const reason = route.params?.reason;
+  // A deep link can set the parameter to any string.
+  const isKnownReason = reason === 'quota_exceeded' || reason === 'pro_required';
   return (
     <Screen title={t('paywall.title')}>
-      <ScrollBody>
-        <EmptyState
-          icon="diamond-outline"
-          title={t(`paywall.${reason}.title`)}
-          message={t(`paywall.${reason}.message`, values)}
-        />
-      </ScrollBody>
+      {isPro ? <ProMembership /> : <ProOffer reason={isKnownReason ? reason : 'upgrade'} />}
     </Screen>
   );
 }
