@@ -52,7 +52,7 @@ test('a notification switch mutes its topic on the server', async () => {
   const user = await createUser();
   await renderApp('/settings', { user });
 
-  await fireEventAsync(await screen.findByRole('switch', { name: 'Duels' }), 'valueChange', false);
+  await fireEventAsync.press(await screen.findByRole('switch', { name: /^Duels/ }));
 
   await waitFor(async () => expect((await user.call(getMe, {})).mutedTopics).toEqual(['duels']));
 });

@@ -1,18 +1,26 @@
 import { deleteMe } from '@runback/core/api/account';
 import { listDuels } from '@runback/core/api/duels';
 import { blockUser } from '@runback/core/api/people';
+import { recordVisit } from '@runback/core/api/seasons';
 import { findButton, findText, tapButton } from '../harness/appPage';
 import { getSampleAlbum, getSampleUser, test } from '../harness/browserTest';
 import { captureScreen } from '../harness/screenshots';
 import { subscribeUser } from '../harness/subscriptions';
-import { rate } from '../harness/world';
+import { rate, type World } from '../harness/world';
 
 const LONG_TITLE =
   'The Complete Unreleased Basement Recordings, Outtakes and Radio Freestyles 東京 1994 to 1999';
 
+/** Records today's visit in advance, so that the streak toast does not cover the screen. */
+async function createUser(world: World, handle?: string) {
+  const user = await world.listener({ handle });
+  await user.call(recordVisit, { body: { timeZone: 'UTC' } });
+  return user;
+}
+
 test('the vault and the Paywall for a free account', async ({ world, openApp }) => {
   await world.album({ title: LONG_TITLE, status: 'vault' });
-  const page = await openApp(await world.listener(), '/vault');
+  const page = await openApp(await createUser(world), '/vault');
   await findButton(page, 'Unlock the vault').waitFor();
   await captureScreen(page, 'pro-vault-locked');
   await tapButton(page, 'Unlock the vault');
@@ -30,7 +38,7 @@ test('the vault and the Paywall for a free account', async ({ world, openApp }) 
 });
 
 test('the screens of a subscriber', async ({ world, openApp }) => {
-  const user = await world.listener({ handle: 'twenty_letter_handle' });
+  const user = await createUser(world, 'twenty_letter_handle');
   await subscribeUser(world, user);
   await rate(user, await getSampleAlbum(world, 'The Shoebox Sessions'), 9.6);
   const page = await openApp(user, '/vault');
@@ -50,7 +58,7 @@ test('the screens of a subscriber', async ({ world, openApp }) => {
 });
 
 test('settings for a free account', async ({ world, openApp }) => {
-  const user = await world.listener();
+  const user = await createUser(world);
   await user.call(blockUser, {
     params: await world.listener({ handle: 'twenty_letter_handle', isPro: true }),
   });
@@ -88,7 +96,7 @@ test.describe('on a server without billing', () => {
 
   test('the empty states', async ({ world, openApp }) => {
     await world.query("update albums set status = 'announced' where status = 'vault'");
-    const page = await openApp(await world.listener(), '/pro');
+    const page = await openApp(await createUser(world), '/pro');
     await findText(page, "Pro isn't on sale").waitFor();
     await captureScreen(page, 'pro-paywall-unavailable');
     await page.goto('/vault');

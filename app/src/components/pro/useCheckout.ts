@@ -1,5 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { type Album, getAlbum } from '@runback/core/api/catalogue';
 import type { PlanId } from '@runback/core/pro';
+import type { QueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
@@ -18,6 +20,14 @@ interface Checkout {
   statusMessage: string | undefined;
 }
 
+/** Otherwise Rate would reopen the Paywall until the album's refetch has finished. */
+function clearCachedQuotaBars(queryClient: QueryClient): void {
+  queryClient.setQueriesData<Album>(
+    { predicate: ({ queryKey }) => queryKey.includes(getAlbum.path) },
+    (album) => (album?.bar === 'quota_exceeded' ? { ...album, bar: null } : undefined),
+  );
+}
+
 /** Buys or restores Pro. On success it returns to the screen that opened the Paywall. */
 export function useCheckout(): Checkout {
   const { t } = useTranslation();
@@ -33,6 +43,7 @@ export function useCheckout(): Checkout {
 
   function handleOutcome(outcome: PurchaseOutcome): void {
     if (outcome !== 'active') return showStatus(t(`paywall.outcome.${outcome}`));
+    clearCachedQuotaBars(account.cache.queryClient);
     playSuccessHaptic();
     showToast(t('paywall.welcome'));
     // The user can leave the Paywall while the server is verifying the purchase.

@@ -66,8 +66,8 @@ export function SignInScreen(): ReactNode {
           <Text variant="heading" color={colors.textSecondary} align="center">
             {t('signIn.tagline')}
           </Text>
+          <LegalLinks />
         </Column>
-        <LegalLinks />
       </ScrollBody>
     </Screen>
   );
