@@ -1,4 +1,5 @@
 /** Runs expo-iap's own JavaScript, and replaces only its native module. */
+import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { Platform } from 'react-native';
 import { storeBilling } from './storeBilling';
@@ -8,7 +9,7 @@ const USER_ID = '0b6f1c1e-6d0a-4a55-9a53-1f6f0d1f2a3b';
 const SKU = 'runback_pro_monthly';
 
 const events = new EventEmitter();
-const mockNativeModule = {
+const nativeModule = {
   addListener(name, listener) {
     events.on(name, listener);
     return { remove: () => events.off(name, listener) };
@@ -21,14 +22,10 @@ const mockNativeModule = {
   finishTransaction: jest.fn(),
   acknowledgePurchaseAndroid: jest.fn(),
 };
-const nativeFinish = IS_IOS
-  ? mockNativeModule.finishTransaction
-  : mockNativeModule.acknowledgePurchaseAndroid;
+const nativeFinish = IS_IOS ? nativeModule.finishTransaction : nativeModule.acknowledgePurchaseAndroid;
 
-jest.mock('expo-modules-core', () => ({
-  ...jest.requireActual('expo-modules-core'),
-  requireNativeModule: () => mockNativeModule,
-}));
+// expo-iap resolves its native module at the first call.
+jest.spyOn(jest.requireMock('expo-modules-core'), 'requireNativeModule').mockReturnValue(nativeModule);
 
 function createAndroidOffer(offerTokenAndroid, phases) {
   const pricingPhaseList = phases.map(([formattedPrice, priceAmountMicros]) => ({
@@ -54,7 +51,7 @@ const ANDROID_PRODUCT = {
 };
 
 function createNativePurchase(overrides = {}) {
-  const id = crypto.randomUUID();
+  const id = randomUUID();
   return {
     id,
     transactionId: id,
@@ -70,7 +67,7 @@ function createNativePurchase(overrides = {}) {
 }
 
 function purchaseWithEvent(eventName, payload) {
-  mockNativeModule.requestPurchase.mockImplementationOnce(async () => void events.emit(eventName, payload));
+  nativeModule.requestPurchase.mockImplementationOnce(async () => void events.emit(eventName, payload));
   return storeBilling.purchase('monthly', USER_ID);
 }
 
@@ -81,13 +78,13 @@ test("getPlans returns the store's recurring price, and omits a product that it 
 });
 
 test('getPlans rejects when the store is unavailable', async () => {
-  mockNativeModule.initConnection.mockResolvedValueOnce(false);
+  nativeModule.initConnection.mockResolvedValueOnce(false);
   await expect(storeBilling.getPlans()).rejects.toThrow('initConnection');
 });
 
 test('purchase attaches the user ID to the request', async () => {
   await purchaseWithEvent('purchase-updated', createNativePurchase());
-  expect(mockNativeModule.requestPurchase.mock.lastCall[0]).toMatchObject(
+  expect(nativeModule.requestPurchase.mock.lastCall[0]).toMatchObject(
     IS_IOS
       ? { type: 'subs', request: { apple: { sku: SKU, appAccountToken: USER_ID } } }
       : {
@@ -114,7 +111,7 @@ test.each([
 });
 
 test('purchase resolves as cancelled when the native call rejects with that code', async () => {
-  mockNativeModule.requestPurchase.mockRejectedValueOnce({ code: 'user-cancelled', message: 'Cancelled' });
+  nativeModule.requestPurchase.mockRejectedValueOnce({ code: 'user-cancelled', message: 'Cancelled' });
   expect(await storeBilling.purchase('monthly', USER_ID)).toEqual({ status: 'cancelled' });
 });
 
@@ -126,7 +123,7 @@ test('a failed payment rejects and leaves no listener', async () => {
 });
 
 test('restore returns only paid Pro purchases', async () => {
-  mockNativeModule.getAvailableItems.mockResolvedValue([
+  nativeModule.getAvailableItems.mockResolvedValue([
     createNativePurchase({ purchaseState: 'pending' }),
     createNativePurchase({ productId: 'coins' }),
     createNativePurchase({ purchaseToken: 'paid' }),

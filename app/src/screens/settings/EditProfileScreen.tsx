@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileFields, useProfileForm } from '../../components/auth/ProfileFields';
 import { Button, Screen, ScrollBody } from '../../components/ui';
+import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
 import { showToast } from '../../services/toasts';
 
 export function EditProfileScreen(): ReactNode {
@@ -30,6 +31,7 @@ export function EditProfileScreen(): ReactNode {
       <ScrollBody>
         <ProfileFields form={form} countryHint={t('settings.countryHint')} />
       </ScrollBody>
+      <UnsavedChangesGuard hasChanges={form.dirty && !form.isSubmitting} />
     </Screen>
   );
 }
