@@ -8,7 +8,7 @@ export interface SampleListener {
   isPro?: boolean;
 }
 
-export const FEATURED_LISTENERS: (SampleListener & { about: string })[] = [
+const FEATURED_PLAYERS: (SampleListener & { about: string })[] = [
   {
     handle: 'cratedigger',
     country: 'CA',
@@ -25,6 +25,15 @@ export const FEATURED_LISTENERS: (SampleListener & { about: string })[] = [
   { handle: 'completist', country: 'US', appetite: 1.4, about: "Free, with this month's ratings used up" },
 ];
 
+export const SAMPLE_EDITOR = {
+  handle: 'editor',
+  country: 'US',
+  about: 'A catalogue editor, for the console at /admin',
+};
+
+/** The accounts that the dev page lists. */
+export const FEATURED_LISTENERS = [...FEATURED_PLAYERS, SAMPLE_EDITOR];
+
 const COUNTRIES = ['US', 'US', 'CA', 'GB', 'US', 'FR', 'NG', 'DE', 'BR', 'JP', 'CA'];
 
 const OTHER_HANDLES =
@@ -35,7 +44,7 @@ const OTHER_HANDLES =
   );
 
 export const SAMPLE_LISTENERS: SampleListener[] = [
-  ...FEATURED_LISTENERS,
+  ...FEATURED_PLAYERS,
   ...OTHER_HANDLES.map((handle, index) => ({
     handle,
     country: COUNTRIES[index % COUNTRIES.length] ?? 'US',

@@ -1,18 +1,23 @@
-/** `npm run dev` and `npm run dev:phone`: the API on the dev database, the dev page, and Expo. */
+/** `npm run dev` and `npm run dev:phone`: the API on the dev database, the console, the dev page and Expo. */
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { resolve } from 'node:path';
+import { createCatalogueServices } from '@runback/server/catalogue/catalogueServices';
 import { runCommand } from '@runback/server/commands/runCommand';
 import { readCalendar } from '@runback/server/seasons/calendar';
 import { dayStart } from '@runback/core/calendar';
 import closeWithGrace from 'close-with-grace';
 import getPort, { portNumbers } from 'get-port';
 import { fillWithSamples } from '../samples/fill';
+import { addressOf, SAMPLE_EDITOR } from '../samples/listeners';
 import { restoreSampleMedia } from '../samples/media';
+import { addSourceReleases } from '../samples/sourceReleases';
+import { buildConsole } from './buildConsole';
 import { movableClock } from './clock';
 import { ensureDatabase } from './databases';
 import { serveDevPage } from './devPage';
 import { startLocalServer } from './localServer';
+import { startMusicBrainzServer } from './musicBrainzServer';
 
 const MEDIA_DIR = resolve('.local/dev-media');
 const LOOPBACK = '127.0.0.1';
@@ -35,18 +40,21 @@ await runCommand(async () => {
     console.log('Filling the dev database with samples. This happens once.');
     return fillWithSamples({ DATABASE_URL: url, MEDIA_DIR }, new Date());
   });
-  await restoreSampleMedia(MEDIA_DIR);
+  await Promise.all([restoreSampleMedia(MEDIA_DIR), buildConsole()]);
+  const musicBrainz = await startMusicBrainzServer();
 
   const clock = movableClock('running');
   const server = await startLocalServer({
     settings: { DATABASE_URL, MEDIA_DIR, HOST, PORT },
     clock,
+    services: createCatalogueServices(musicBrainz.environment),
     onMail: ({ to, subject }) => console.log(`Mail to ${to}: ${subject}`),
     prepare: serveDevPage,
   });
   // The dev page moves the clock by whole days, so the calendar shows where it was left.
   const { frozen_through } = await readCalendar(server.db);
   clock.advance(Math.max(0, frozen_through.getTime() - dayStart(clock.now()).getTime()));
+  await addSourceReleases(musicBrainz, server.db);
   await server.jobs.start();
 
   const expoOptions = isForPhone ? ['--dev-client', '--lan'] : ['--localhost'];
@@ -70,12 +78,14 @@ await runCommand(async () => {
     if (err) console.error(err);
     expo.kill();
     await server.close();
+    await musicBrainz.close();
   });
   expo.once('exit', () => expo.killed || shutdown.close());
 
   console.log(`
   App       ${isForPhone ? 'scan the code below with the development build' : `http://localhost:${appPort}`}
   API       ${server.url}  (described at /openapi.json)
+  Console   ${server.url}/admin  (sign in as ${addressOf(SAMPLE_EDITOR.handle)})
   Dev page  ${server.url}/dev  (mailbox, sample accounts, clock)
 `);
 });

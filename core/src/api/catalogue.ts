@@ -50,6 +50,7 @@ const album = albumCard.extend({
     .extend({ tracks: z.array(savedTrack), history: z.array(z.object({ score, at: instant })) })
     .nullable(),
   bar: z.enum(RATING_BARS).nullable().describe('What a Save would be refused with'),
+  hasAlert: z.boolean().describe('Whether a release alert is waiting to be sent'),
   duels: z.array(z.object({ id, rival: person, expiresAt: instant })).describe('The duels a Save would lock'),
 });
 export type Album = z.infer<typeof album>;

@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import type { Db } from '../db/connect';
 import { first, type Sql } from '../db/query';
 import { albumColumns, jsonList, jsonRow, personJson } from '../db/shapes';
+import { selectHasAlert } from '../discover/alerts';
 import { awaitedEntries, visibleStats } from '../duels/sealing';
 import { orNotFound } from '../http/refusal';
 import type { Viewer } from '../http/router';
@@ -42,6 +43,7 @@ function albumQuery(viewer: Viewer, albumId: string): Sql<AlbumRow> {
   return sql`select ${albumColumns('albums')}, ${jsonList(artists)} as artists, ${jsonList(tracks)} as tracks,
       ${jsonRow(sql`select stats.score, stats.count where stats.count is not null`)} as community, stats.spread,
       ${jsonList(followed)} as followed, ${jsonRow(rating)} as rating, ${jsonList(duels)} as duels,
+      ${selectHasAlert(viewer)},
       ${allowanceJson(viewer.id)} as allowance, ${isCounted(viewer.id, sql`albums.id`)} as "isCounted"
     from albums left join ${visibleStats(viewer)} stats on stats.album_id = albums.id
     where albums.id = ${albumId}`;

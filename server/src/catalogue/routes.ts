@@ -11,8 +11,12 @@ import type { Feature } from '../feature';
 import { orNotFound } from '../http/refusal';
 import { readAlbum } from './albumPage';
 import { popularAlbums, popularArtists, readArtist } from './browse';
+import { registerNightlyImport } from './nightly/routes';
 
-export const catalogueFeature: Feature = ({ db, handle }) => {
+export const catalogueFeature: Feature = (host) => {
+  const { db, handle } = host;
+  registerNightlyImport(host);
+
   handle(getAlbum, ({ viewer, params }) => readAlbum(db, viewer, params.id));
   handle(getArtist, ({ viewer, params, query }) => readArtist(db, viewer, params.id, query.cursor));
   handle(listPopularAlbums, ({ viewer }) => popularAlbums(db, viewer));

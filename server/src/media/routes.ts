@@ -8,12 +8,14 @@ import { isEditor } from '../auth/sessions';
 import type { Feature } from '../feature';
 import { hourlyLimit } from '../http/hourlyLimit';
 import { badInput, Refusal } from '../http/refusal';
-import { storeMedia } from './store';
+import { type MediaKind, storeMedia } from './store';
 
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
+const MEDIA_KINDS: MediaKind[] = ['image', 'audio'];
+
+async function readUpload(request: FastifyRequest): Promise<{ bytes: Buffer; mimeType: string }> {
   try {
     const file = await request.file();
-    if (file) return await file.toBuffer();
+    if (file) return { bytes: await file.toBuffer(), mimeType: file.mimetype };
   } catch (error) {
     if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
       throw new Refusal(413, 'too_large', 'A file can be at most 10 MB.');
@@ -37,7 +39,9 @@ export const mediaFeature: Feature = async ({ app, db, pool, settings, handle })
 
   handle(uploadMedia, async ({ viewer, request }) => {
     if (!(await isEditor(db, viewer.id))) await limitUploads(viewer.id);
-    const stored = await storeMedia(settings.MEDIA_DIR, await readUpload(request));
+    const { bytes, mimeType } = await readUpload(request);
+    const declaredKind = MEDIA_KINDS.find((kind) => mimeType.startsWith(`${kind}/`));
+    const stored = await storeMedia(settings.MEDIA_DIR, bytes, declaredKind);
     return { ...stored, url: settings.PUBLIC_URL + stored.path };
   });
 };

@@ -1,4 +1,5 @@
 /** Reads one MusicBrainz release as an edition of an album, or says why it is not one. */
+import { hasDatePassed, isReleaseDate, toIsoDate } from '@runback/core/releaseDate';
 import { MAX_TRACKS } from '@runback/core/score';
 import { sortBy, uniqBy } from 'lodash-es';
 import { type Credit, type Release, release as releaseSchema, type ReleaseTrack } from './release';
@@ -7,7 +8,7 @@ const VIDEO_FORMAT = /video|^(dvd|hd-dvd|blu-ray(-r)?|vhs|betamax|s?vcd|umd|ced|
 const NOT_A_SONG = /^\[(data( track)?|silence)\]$/i;
 const SPECIAL_EDITION =
   /\b(deluxe|expanded|anniversary|special|limited|collector|bonus|clean|edited|censored|instrumental|remaster|reissue|box|discbox)(s|ed)?\b/gi;
-const RAP = /hip.?hop|\b(rap|trap|drill|grime|boom bap|g-funk|crunk|horrorcore)\b/i;
+export const RAP_TAG_PATTERN = /hip.?hop|\b(rap|trap|drill|grime|boom bap|g-funk|crunk|horrorcore)\b/i;
 
 export interface EditionTrack {
   recordingMbid: string | null;
@@ -36,7 +37,14 @@ export interface Edition {
 export type Reading = { edition: Edition } | { reason: string; isFault: boolean };
 
 function partialDate(date: string | null | undefined): string | null {
-  return /^\d{4}(-(0[1-9]|1[0-2])(-(0[1-9]|[12]\d|3[01]))?)?/.exec(date ?? '')?.[0] ?? null;
+  const prefixes = ['YYYY-MM-DD', 'YYYY-MM', 'YYYY'].map(({ length }) => (date ?? '').slice(0, length));
+  return prefixes.find(isReleaseDate) ?? null;
+}
+
+/** An album dated with the current day, month or year counts as announced until it has tracks. */
+function isUpcoming(releaseDate: string | null, trackCount: number, now: Date): boolean {
+  if (releaseDate === null) return false;
+  return trackCount === 0 ? !hasDatePassed(releaseDate, now) : releaseDate > toIsoDate(now);
 }
 
 function guestsOf(track: ReleaseTrack, hosts: Credit[]): string | null {
@@ -83,7 +91,7 @@ function orderOf(release: Release, albumTitle: string, trackCount: number): stri
 function isRap(release: Release, credits: Credit[]): boolean {
   return [release, release['release-group'], ...credits.map(({ artist }) => artist)]
     .flatMap(({ genres, tags }) => [...(genres ?? []), ...(tags ?? [])])
-    .some(({ name }) => RAP.test(name));
+    .some(({ name }) => RAP_TAG_PATTERN.test(name));
 }
 
 export function readEdition(record: unknown, { rapOnly, now }: { rapOnly: boolean; now: Date }): Reading {
@@ -98,6 +106,7 @@ export function readEdition(record: unknown, { rapOnly, now }: { rapOnly: boolea
     };
   }
   const release = parsed.data;
+  if (release.status === 'Cancelled') return { reason: 'cancelled', isFault: false };
   const group = release['release-group'];
   const type = group['primary-type'];
   const isMixtape = type !== 'Single' && group['secondary-types']?.includes('Mixtape/Street');
@@ -111,8 +120,8 @@ export function readEdition(record: unknown, { rapOnly, now }: { rapOnly: boolea
 
   const title = group.title ?? release.title;
   const releaseDate = partialDate(group['first-release-date']) ?? partialDate(release.date);
-  const isAnnounced = (releaseDate ?? '') > now.toISOString().slice(0, 10);
   const tracks = songsOf(release, credits);
+  const isAnnounced = isUpcoming(releaseDate, tracks.length, now);
   if (tracks.length > MAX_TRACKS) return { reason: `more than ${MAX_TRACKS} tracks`, isFault: true };
   if (!isAnnounced && tracks.length === 0) return { reason: 'no audio tracks are listed', isFault: true };
   if (

@@ -10,17 +10,19 @@ import { songKey } from '../songKey';
 import type { EditionTrack } from './edition';
 
 type StoredTrack = Pick<Selectable<Tracks>, 'id' | 'album_id' | 'recording_mbid' | 'title'>;
+type ListedTrack = Pick<EditionTrack, 'title'> & Partial<Pick<EditionTrack, 'recordingMbid'>>;
 
 /** From the surest sign that two tracks are one song to the least sure. Position is never one. */
-const SAME_SONG: ((stored: StoredTrack, listed: EditionTrack) => boolean)[] = [
+const SAME_SONG: ((stored: StoredTrack, listed: ListedTrack) => boolean)[] = [
   (stored, listed) => stored.recording_mbid !== null && stored.recording_mbid === listed.recordingMbid,
   (stored, listed) => searchKey(stored.title) === searchKey(listed.title),
   (stored, listed) => songKey(stored.title) === songKey(listed.title),
 ];
 
-function keptIds(stored: StoredTrack[], listed: EditionTrack[]): Map<EditionTrack, string> {
+/** Maps each listed track to the id of the stored track that is the same song, if there is one. */
+export function matchTrackIds(stored: StoredTrack[], listed: ListedTrack[]): Map<ListedTrack, string> {
   const unclaimed = [...stored];
-  const ids = new Map<EditionTrack, string>();
+  const ids = new Map<ListedTrack, string>();
   for (const isSameSong of SAME_SONG) {
     for (const track of listed.filter((each) => !ids.has(each))) {
       const match = unclaimed.find((candidate) => isSameSong(candidate, track));
@@ -48,7 +50,7 @@ export async function storeTrackLists(
   const storedByAlbum = groupBy(stored, 'album_id');
 
   const rows = lists.flatMap(({ albumId, tracks }) => {
-    const ids = keptIds(storedByAlbum[albumId] ?? [], tracks);
+    const ids = matchTrackIds(storedByAlbum[albumId] ?? [], tracks);
     return tracks.map((track) => ({
       id: ids.get(track) ?? randomUUID(),
       album_id: albumId,
