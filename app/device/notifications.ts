@@ -9,10 +9,18 @@ export const ANDROID_CHANNEL_ID = 'default';
 
 export const DEVICE_PLATFORM = Platform.OS === 'ios' ? 'ios' : 'android';
 
+function toPushPermission({
+  status,
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (status === Notifications.PermissionStatus.GRANTED) return 'granted';
+  // Android 13 and later report `granted` with a denied `status` when notifications are off in the settings.
+  return canAskAgain && !granted ? 'undetermined' : 'denied';
+}
+
 export async function getNotificationPermission(): Promise<PushPermission> {
-  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
-  if (granted) return 'granted';
-  return canAskAgain ? 'undetermined' : 'denied';
+  return toPushPermission(await Notifications.getPermissionsAsync());
 }
 
 /** Resolves with whether the permission is granted. */
@@ -24,7 +32,7 @@ export async function requestNotificationPermission(): Promise<boolean> {
       importance: Notifications.AndroidImportance.DEFAULT,
     });
   }
-  return (await Notifications.requestPermissionsAsync()).granted;
+  return toPushPermission(await Notifications.requestPermissionsAsync()) === 'granted';
 }
 
 /** Calls `handler` for each notification that is received or tapped. Returns the unsubscribe function. */
