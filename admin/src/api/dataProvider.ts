@@ -47,8 +47,8 @@ export function createDataProvider(resources: ConsoleResource[]): DataProvider {
       data: await Promise.all(ids.map((id) => loadRecord(resource, id))),
     }),
     create: async (resource, { data }) => ({ data: (await getOperation(resource, 'create')(data)) as never }),
-    update: async (resource, { id, data }) => ({
-      data: (await getOperation(resource, 'update')(String(id), data)) as never,
+    update: async (resource, { id, data, previousData }) => ({
+      data: (await getOperation(resource, 'update')(String(id), data, previousData as RaRecord)) as never,
     }),
     async delete(resource, { id }) {
       await getOperation(resource, 'remove')(String(id));

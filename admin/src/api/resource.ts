@@ -7,7 +7,7 @@ export interface ResourceApi<Item extends RaRecord, Filter, Values> {
   list?(query: Filter & { cursor?: string }): Promise<Page<Item>>;
   get?(id: string): Promise<Item>;
   create?(values: Values): Promise<Item>;
-  update?(id: string, values: Values): Promise<Item>;
+  update?(id: string, values: Values, previous: Item): Promise<Item>;
   remove?(id: string): Promise<void>;
 }
 
