@@ -31,7 +31,7 @@ function parseSeconds(seconds: number | string | null): number | null {
 export function TracksInput(): ReactElement {
   return (
     <ArrayInput source="tracks" label={FIELD_LABELS.tracks}>
-      <SimpleFormIterator disableClear getItemLabel sx={ITERATOR_STYLE}>
+      <SimpleFormIterator disableClear getItemLabel={(index) => String(index + 1)} sx={ITERATOR_STYLE}>
         <Box sx={{ display: 'grid', gridTemplateColumns: '3fr 2fr 72px 96px', columnGap: 1 }}>
           <TextInput
             source="title"

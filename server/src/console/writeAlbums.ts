@@ -14,13 +14,13 @@ import { writeTracks } from './writeTracks';
 
 const creditFormat = new Intl.ListFormat('en', { style: 'short' });
 
-async function buildArtistCredit(tx: Db, artistIds: string[]): Promise<string> {
+async function readArtistNames(tx: Db, artistIds: string[]): Promise<string[]> {
   const artists = await all<{ name: string }>(
     tx,
     sql`select name from artists where id = any(${artistIds}) order by array_position(${artistIds}::uuid[], id)`,
   );
   if (artists.length < artistIds.length) throw badInput('An artist is listed twice or does not exist.');
-  return creditFormat.format(artists.map(({ name }) => name));
+  return artists.map(({ name }) => name);
 }
 
 async function writeCredits(tx: Db, albumId: string, artistIds: string[]): Promise<void> {
@@ -31,7 +31,11 @@ async function writeCredits(tx: Db, albumId: string, artistIds: string[]): Promi
     .execute();
 }
 
-function toAlbumRow(album: AlbumValues, artistCredit: string): Omit<Insertable<Albums>, 'added_at'> {
+function toAlbumRow(
+  album: AlbumValues,
+  artistCredit: string,
+  artistNames: string[],
+): Omit<Insertable<Albums>, 'added_at'> {
   return {
     title: album.title,
     artist_credit: artistCredit,
@@ -40,7 +44,7 @@ function toAlbumRow(album: AlbumValues, artistCredit: string): Omit<Insertable<A
     release_date: album.releaseDate,
     cover_url: album.coverUrl,
     is_listed: album.isListed,
-    ...searchColumns(album.title, artistCredit),
+    ...searchColumns(album.title, artistCredit, ...artistNames),
   };
 }
 
@@ -48,7 +52,8 @@ export function addAlbum(db: Db, album: AlbumValues, now: Date): Promise<AlbumDe
   validateStatus(album, now);
   return transact(db, async (tx) => {
     await takeLock(tx, 'catalogue');
-    const row = toAlbumRow(album, await buildArtistCredit(tx, album.artistIds));
+    const artistNames = await readArtistNames(tx, album.artistIds);
+    const row = toAlbumRow(album, creditFormat.format(artistNames), artistNames);
     const { id } = await tx
       .insertInto('albums')
       .values({ ...row, edited_fields: listFilledFields(album), added_at: now })
@@ -76,10 +81,9 @@ export function editAlbum(
     validateStatus(album, now);
 
     const hasNewArtists = !isEqual(album.artistIds, stored.artistIds);
-    const row = toAlbumRow(
-      album,
-      hasNewArtists ? await buildArtistCredit(tx, album.artistIds) : stored.artistCredit,
-    );
+    const artistNames = await readArtistNames(tx, album.artistIds);
+    const artistCredit = hasNewArtists ? creditFormat.format(artistNames) : stored.artistCredit;
+    const row = toAlbumRow(album, artistCredit, artistNames);
     await tx
       .updateTable('albums')
       .set({ ...row, edited_fields: union(stored.editedFields, listEditedFields(stored, album)) })

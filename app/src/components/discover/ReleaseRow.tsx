@@ -1,12 +1,30 @@
-import type { ComponentProps, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { AlbumCard } from '@runback/core/api/shapes';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatReleaseDate } from '../../utils/formatTime';
-import { AlbumRow } from '../album/AlbumRow';
+import { Cover } from '../album/Cover';
+import { RowFrame, type RowFrameProps, Text } from '../ui';
 
-/** `AlbumRow` with the whole release date on a line of its own. */
-export function ReleaseRow(props: ComponentProps<typeof AlbumRow>): ReactNode {
+/** An album with its release date on a line of its own. By default it opens the album page. */
+export function ReleaseRow({ album, ...frameProps }: RowFrameProps & { album: AlbumCard }): ReactNode {
   const { t } = useTranslation();
-  const { artistCredit, releaseDate } = props.album;
-  const dateText = releaseDate ? formatReleaseDate(releaseDate) : t('discover.dateUnknown');
-  return <AlbumRow subtitle={`${artistCredit}\n${dateText}`} {...props} />;
+  const navigation = useNavigation();
+  return (
+    <RowFrame
+      leading={<Cover path={album.coverUrl} size={48} />}
+      onPress={() => navigation.navigate('Album', { id: album.id })}
+      {...frameProps}
+    >
+      <Text variant="bodyStrong" numberOfLines={2}>
+        {album.title}
+      </Text>
+      <Text variant="caption" numberOfLines={1}>
+        {album.artistCredit}
+      </Text>
+      <Text variant="caption">
+        {album.releaseDate ? formatReleaseDate(album.releaseDate) : t('discover.dateUnknown')}
+      </Text>
+    </RowFrame>
+  );
 }
