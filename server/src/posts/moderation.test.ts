@@ -23,6 +23,11 @@ function listReviews(user, album) {
   return allPages(user, listPosts, { params: album, query: { kind: 'review' } });
 }
 
+async function hideAndRestore(world, editor, review) {
+  await reportFromNewAccounts(world, review, 3);
+  await editor.call(restorePost, { params: review });
+}
+
 test('one account reporting three times hides nothing', async ({ world, reader, album, review }) => {
   await Promise.all(range(3).map(() => reportAsSpam(reader, review)));
   await reportFromNewAccounts(world, review, 1);
@@ -57,8 +62,7 @@ test('after a restore, new reports queue a post again without hiding it', async 
   album,
   review,
 }) => {
-  await reportFromNewAccounts(world, review, 3);
-  await editor.call(restorePost, { params: review });
+  await hideAndRestore(world, editor, review);
   expect(await allPages(editor, listReportedPosts)).toEqual([]);
 
   await reportFromNewAccounts(world, review, 3);
@@ -75,8 +79,7 @@ test('a restored review can be hidden again once its body changes', async ({
   album,
   review,
 }) => {
-  await reportFromNewAccounts(world, review, 3);
-  await editor.call(restorePost, { params: review });
+  await hideAndRestore(world, editor, review);
   await postReview(author, album, 'Changed');
   await reportFromNewAccounts(world, review, 3);
   expect(await listReviews(editor, album)).toEqual([]);

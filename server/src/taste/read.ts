@@ -45,14 +45,14 @@ const RESCORED_ALBUMS = sql`select ${albumJson('rated.album_id')} as album, scor
     order by last_save_id desc limit ${RESCORED_ALBUM_COUNT}
   ) rescored join rated on rated.id = rating_id order by last_save_id desc`;
 
-/** Ranks by a mean that includes one extra rating at the user's average, so a single album weighs less. */
+/** Selects by a mean that includes one extra rating at the user's average, so a single album weighs less. */
 function selectTopArtists(viewer: Viewer): Sql {
   const artist = sql`select ${artistColumns('artists', viewer)} from artists where id = top.artist_id`;
   return sql`select ${jsonRow(artist)} as artist, "ratingCount", "averageScore" from (
       select artist_id, ${GROUP_COLUMNS} from rated join album_artists using (album_id) group by artist_id
       order by (sum(score) + (select avg(score) from rated)) / (count(*) + 1) desc, count(*) desc, artist_id
       limit ${TOP_ARTIST_COUNT}
-    ) top`;
+    ) top order by "averageScore" desc, "ratingCount" desc, artist_id`;
 }
 
 /** Subtracts the user's own score from each album's total, which would otherwise pull the gap towards 0. */

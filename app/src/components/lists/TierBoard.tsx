@@ -10,7 +10,7 @@ import { Cover } from '../album/Cover';
 import { Column, Row, Section, Text, Touchable } from '../ui';
 import { TierMarker } from './TierMarker';
 
-const COVER_SIZE = 62;
+const COVER_SIZE = 72;
 
 function CoverGrid({ items }: { items: ListItem[] }): ReactNode {
   const navigation = useNavigation();

@@ -109,7 +109,7 @@ export const communityStrings = {
     albumCount_one: '1 album',
     albumCount_other: '{{count, number}} albums',
     history: 'Scores over time',
-    historyCaption: 'The average score given, period by period',
+    historyCaption: 'Average score in each period',
     rescored: 'Second thoughts',
   },
   lists: {
