@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import * as api from '@runback/core/api/parties';
 import { DAY_MS, later, MINUTE_MS } from '@runback/core/calendar';
+import { createEditor } from '@runback/test/editor';
 import { createLobby, joinRoom } from '@runback/test/partyClient';
 import { allPages, refusal, test } from '@runback/test/serverTest';
 import { START } from '@runback/test/world';
@@ -10,8 +11,7 @@ import { PAGE_SIZE } from '../http/paging';
 const STARTS_AT = later(new Date(START), DAY_MS).toISOString();
 
 async function scheduleParty(world, { status = 'released' } = {}) {
-  const [editor, album] = [await world.listener(), await world.album({ status })];
-  await world.query('update users set is_editor = true where id = $1', editor.id);
+  const [editor, album] = [await createEditor(world), await world.album({ status })];
   const body = { albumId: album.id, startsAt: STARTS_AT };
   return {
     editor,
