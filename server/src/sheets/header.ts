@@ -44,8 +44,9 @@ function readColumns(cells: string[]): Pick<Header, 'columns' | 'trackColumns'> 
   const names = cells.map((cell) =>
     cell
       .slice(0, 60)
+      .normalize('NFKC')
       .toLowerCase()
-      .replace(/\(.*\)|\/ ?10|out of 10|[^a-z\d#]/g, ''),
+      .replace(/[.,]0+$|\(.*\)|\/ ?10|out of 10|[^a-z\d#]/g, ''),
   );
   const columns: Header['columns'] = {};
   for (const [column, aliases] of Object.entries(NAMES)) {

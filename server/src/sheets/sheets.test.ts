@@ -80,6 +80,7 @@ test('a sheet as people really save it gives the same draft as a clean one', asy
     'names written once': 'Song,Rating,Album,Artist\nOne,8.5,Cafe Nights,Ash\nTwo,na,,\nThree,7/10,,',
     'track numbers':
       'Artist,Album,Track,Score\nA$H,Café Nights,3,7\nA$H,Café Nights,1,8.5\nA$H,Café Nights,2,n/a',
+    'wide with number-formatted headers': 'Artist,Album,1.0,2.00,３,4\nA$H,Café Nights,8.5,n/a,7,',
     wide: ',,,Track,,,\nArtist,Album,Year,1,2,3,4\nA$H,Café Nights,2020,8.5,n/a,7,',
   };
   for (const [name, text] of Object.entries(variants)) {
