@@ -71,9 +71,11 @@ create table season_results (
   primary key (user_id, season)
 );
 
--- How many players stand at each XP, so that a rank is a short sum and not a count of everyone above.
--- scope is a country or 'world'. slot is the six hours in which they reached that XP, which keeps
--- large ties cheap; the slot 'infinity' holds the total. A key may have several rows, to be added up.
+-- Player counts, from which a rank is a short sum. scope is a country code or 'world'. There are three levels:
+--   slot '-infinity': players per XP bucket. xp is the bucket number.
+--   slot 'infinity':  players per XP value.
+--   a finite slot:    players who reached that XP value in that hour, which bounds the cost of a large tie.
+-- A key can have several rows, which are summed.
 create table season_counts (
   season integer not null,
   scope text collate "C" not null,
@@ -84,34 +86,46 @@ create table season_counts (
 create index season_counts_totals on season_counts (season, scope, slot, xp);
 create index season_counts_ties on season_counts (season, scope, xp, slot) where isfinite(slot);
 
-create function season_slot(reached_at timestamptz) returns timestamptz language sql immutable
-return date_bin('6 hours', reached_at, 'epoch');
+create function get_time_slot(reached_at timestamptz) returns timestamptz language sql immutable
+return date_bin('1 hour', reached_at, 'epoch');
 
--- Takes a row that no other transaction holds, or adds one, so that awards never wait for each other.
-create function count_season_player(player season_players, change integer) returns void language plpgsql as $$
-declare
-  each_scope text;
-  each_slot timestamptz;
-begin
-  foreach each_scope in array array_remove(array['world', player.country], null) loop
-    foreach each_slot in array array['infinity', season_slot(player.reached_at)] loop
-      update season_counts set players = players + change
-      where ctid = (
-        select ctid from season_counts
-        where season = player.season and scope = each_scope and slot = each_slot and xp = player.xp
-        limit 1 for update skip locked
-      );
-      if not found then
-        insert into season_counts values (player.season, each_scope, each_slot, player.xp, change);
-      end if;
-    end loop;
-  end loop;
-end $$;
+create function get_xp_bucket(xp integer) returns integer language sql immutable
+return xp / 100;
 
+-- The lowest XP value of the bucket above the one that contains xp.
+create function get_next_bucket_start(xp integer) returns integer language sql immutable
+return (get_xp_bucket(xp) + 1) * 100;
+
+-- Returns no rows for a null player.
+create function list_count_keys(player season_players)
+returns table (season integer, scope text, slot timestamptz, xp integer) language sql immutable as $$
+  select player.season, scope, slot, xp
+  from (values ('world'), (player.country)) scopes (scope),
+    (values ('-infinity', get_xp_bucket(player.xp)), ('infinity', player.xp),
+      (get_time_slot(player.reached_at), player.xp)) levels (slot, xp)
+  where player.season is not null and scope is not null
+$$;
+
+-- Updates a row that no other transaction has locked, or inserts one, so that awards never wait for each other.
 create function recount_season_player() returns trigger language plpgsql as $$
+declare
+  delta season_counts;
 begin
-  if tg_op <> 'INSERT' then perform count_season_player(old, -1); end if;
-  if tg_op <> 'DELETE' then perform count_season_player(new, 1); end if;
+  for delta in
+    select season, scope, slot, xp, sum(change) from (
+      select *, -1 as change from list_count_keys(old) union all select *, 1 from list_count_keys(new)
+    ) changes group by season, scope, slot, xp having sum(change) <> 0
+  loop
+    update season_counts set players = players + delta.players
+    where ctid = (
+      select ctid from season_counts
+      where season = delta.season and scope = delta.scope and slot = delta.slot and xp = delta.xp
+      limit 1 for update skip locked
+    );
+    if not found then
+      insert into season_counts values (delta.*);
+    end if;
+  end loop;
   return null;
 end $$;
 create trigger recount_season_player after insert or delete or update of xp, country, reached_at

@@ -26,8 +26,7 @@ const DISAGREEMENTS = {
     using (user_id, season) where user_id is not null and xp is distinct from sum`,
   'rank counts': `select from (
       select season, scope, slot, xp, players from season_counts union all
-      select season, scope, slot, xp, -1 from season_players, unnest(array_remove(array['world', country], null)) scope,
-        unnest(array['infinity', season_slot(reached_at)]) slot) counted
+      select count_key.*, -1 from season_players player, list_count_keys(player) count_key) counted
     group by season, scope, slot, xp having sum(players) <> 0`,
 };
 

@@ -20,14 +20,15 @@ export function playersIn(season: number, scope: string): Sql {
   return sql`(select * from season_players where season = ${season} ${scope === WORLD ? sql`` : sql`and country = ${scope}`})`;
 }
 
-/** How many players are ahead of the row with this alias. It costs the same at any depth of the table. */
-export function playersAhead(season: number, scope: string, alias: string): Sql<number> {
+/** Counts the players ranked above the `season_players` row named `alias`, at the same cost for any rank. */
+export function countPlayersAhead(season: number, scope: string, alias: string): Sql<number> {
   const row = sql.id(alias);
   const counted = sql`select coalesce(sum(players), 0) from season_counts where season = ${season} and scope = ${scope}`;
-  return sql`((${counted} and slot = 'infinity' and xp > ${row}.xp)
-    + (${counted} and xp = ${row}.xp and isfinite(slot) and slot < season_slot(${row}.reached_at))
+  return sql`((${counted} and slot = '-infinity' and xp > get_xp_bucket(${row}.xp))
+    + (${counted} and slot = 'infinity' and xp > ${row}.xp and xp < get_next_bucket_start(${row}.xp))
+    + (${counted} and xp = ${row}.xp and isfinite(slot) and slot < get_time_slot(${row}.reached_at))
     + (select count(*) from ${playersIn(season, scope)} tied where -tied.xp = -${row}.xp
-        and tied.reached_at between season_slot(${row}.reached_at) and ${row}.reached_at
+        and tied.reached_at between get_time_slot(${row}.reached_at) and ${row}.reached_at
         and (tied.reached_at, tied.award_id) < (${row}.reached_at, ${row}.award_id)))`;
 }
 
@@ -47,7 +48,7 @@ export function rankMoves(tx: Db, paid: PaidAward): Promise<RankMoves> {
       sql`(select count(*) from ${groupOf('me')} other where (${rankKey('other')}) < (${rankKey(alias)}))`,
   );
   const season = move(playersIn(paid.season.number, WORLD), (alias) =>
-    playersAhead(paid.season.number, WORLD, alias),
+    countPlayersAhead(paid.season.number, WORLD, alias),
   );
   return one(tx, sql`select ${week} as week, ${season} as season`);
 }

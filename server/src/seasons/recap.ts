@@ -11,7 +11,7 @@ import { visibleStats } from '../duels/sealing';
 import { pageLimit, readCursor, toPage } from '../http/paging';
 import type { Viewer } from '../http/router';
 import { readCalendar } from './calendar';
-import { playersAhead, rankKey, WORLD } from './ranks';
+import { countPlayersAhead, rankKey, WORLD } from './ranks';
 import { seasonJson } from './seasonJson';
 
 export function readMySeason(db: Db, viewer: Viewer, season: SeasonSpan): Promise<MySeason> {
@@ -34,7 +34,7 @@ export function readMySeason(db: Db, viewer: Viewer, season: SeasonSpan): Promis
         where user_id = ${viewer.id} and counted_at >= ${season.start} and counted_at < ${season.end}
       )
       select ${seasonJson(season)} as season, coalesce(me.xp, 0) as xp,
-        case when me.xp > 0 then ${playersAhead(season.number, WORLD, 'me')} + 1 end as rank,
+        case when me.xp > 0 then ${countPlayersAhead(season.number, WORLD, 'me')} + 1 end as rank,
         ${jsonList(bySource)} as "bySource",
         array(select coalesce(sum(amount), 0)::int from generate_series(0, ${sql.lit(SEASON_MS / DAY_MS - 1)}) day
           left join awards using (day) group by day order by day) as "byDay",

@@ -12,7 +12,7 @@ import { jsonList, jsonRow, personJson } from '../db/shapes';
 import { cursorTime, pageLimit, readCursor, toPage } from '../http/paging';
 import type { Viewer } from '../http/router';
 import { countryIn } from './country';
-import { playersAhead, playersIn, rankKey, WORLD } from './ranks';
+import { countPlayersAhead, playersIn, rankKey, WORLD } from './ranks';
 import { seasonJson } from './seasonJson';
 
 const LAST_PRIZE_RANK = Math.max(...SEASON_PRIZES.map(({ to }) => to));
@@ -58,7 +58,7 @@ async function fieldOf(
     scope === 'world'
       ? WORLD
       : ((await one<Pick<Found, 'country'>>(db, sql`select ${myCountry(viewer, season)}`)).country ?? '');
-  return { players: playersIn(season.number, area), ahead: playersAhead(season.number, area, 'me') };
+  return { players: playersIn(season.number, area), ahead: countPlayersAhead(season.number, area, 'me') };
 }
 
 function toMyStanding({ rank, xp, xpAhead, prizeXp }: MyRow): MyStanding {
