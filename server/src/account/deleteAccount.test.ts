@@ -4,6 +4,7 @@ import { deleteMe, getMe, requestCode, signInWithApple } from '@runback/core/api
 import { registerDevice } from '@runback/core/api/activity';
 import { setAvatar } from '@runback/core/api/avatar';
 import { followArtist, getAlbum } from '@runback/core/api/catalogue';
+import { setReleaseAlert } from '@runback/core/api/discover';
 import { syncDrafts } from '@runback/core/api/drafts';
 import { acceptDuel, createDuel, getDuel, lockInDuel } from '@runback/core/api/duels';
 import { createList } from '@runback/core/api/lists';
@@ -43,7 +44,7 @@ function rateWithNotes(user, album, value) {
   return user.call(saveRating, { params: album, body: { tracks } });
 }
 
-/** Adds the rows that only `user` can see. Returns the values that identify the account. */
+/** Adds the rows that are deleted with `user`. Returns the values that identify the account. */
 async function addPersonalData(world, user, album) {
   const { email } = await user.call(getMe, {});
   const photo = await sharp({ create: { width: 8, height: 8, channels: 3, background: 'red' } })
@@ -58,6 +59,7 @@ async function addPersonalData(world, user, album) {
   await world.anonymous(requestCode, { body: { email } });
   await user.call(registerDevice, { body: { platform: 'ios', token: DEVICE_TOKEN } });
   await user.call(syncDrafts, { body: { since: 0, changes: [change] } });
+  await user.call(setReleaseAlert, { params: await world.album({ status: 'announced' }) });
   await user.call(blockUser, { params: await world.listener() });
   await user.call(followArtist, { params: (await user.call(getAlbum, { params: album })).artists[0] });
   await user.call(createList, {
