@@ -1,4 +1,4 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type Album, getAlbum } from '@runback/core/api/catalogue';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,16 +16,17 @@ function RatingContent({ album }: { album: Album }): ReactNode {
   const navigation = useNavigation();
   const rating = getSharedRating(album, getDisplayName(useCurrentUser()));
 
+  function openAlbum(): void {
+    navigation.dispatch(StackActions.popTo('Album', { id: album.id }));
+  }
+
   if (!rating) {
     return (
       <EmptyState
         icon="share-outline"
         title={t('share.unratedTitle')}
         message={t('share.unratedMessage')}
-        action={{
-          label: t('duels.openAlbum'),
-          onPress: () => navigation.navigate('Album', { id: album.id }),
-        }}
+        action={{ label: t('duels.openAlbum'), onPress: openAlbum }}
       />
     );
   }
