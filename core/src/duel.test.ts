@@ -61,3 +61,11 @@ test('the figures show the winner as closer, or say that it is by less than 0.01
     { numRuns: 3000 },
   );
 });
+
+test('two decimals are shown when the margin would not be the difference of the distances', () => {
+  expect(duelFigures(7.8, 8.5, { total: 24.2, count: 3 })).toMatchObject({
+    myDistance: '0.27',
+    theirDistance: '0.43',
+    margin: '0.17',
+  });
+});

@@ -1,6 +1,6 @@
 /** Who wins a duel: the entry closer to the unrounded mean of everyone else's ratings. */
 import { HOUR_MS } from './calendar';
-import { toTenths } from './score';
+import { scoreGap, toTenths } from './score';
 
 export const DUEL_MS = 72 * HOUR_MS;
 export const DUEL_REMINDER_MS = 12 * HOUR_MS;
@@ -48,7 +48,8 @@ export function duelFigures(mine: number, theirs: number, target: Target): DuelF
   const roundedTarget = { total: rounded(toTenths(target.total), 1), count: 1 };
   const looksTied = lead > 0 && (rounded(my, 1) === rounded(their, 1) || rounded(lead, 1) === 0);
   const misleads = duelOutcome(mine, theirs, roundedTarget) !== duelOutcome(mine, theirs, target);
-  const decimals = looksTied || misleads ? 2 : 1;
+  const isMarginConsistent = Math.abs(scoreGap(rounded(my, 1), rounded(their, 1))) === rounded(lead, 1);
+  const decimals = looksTied || misleads || !isMarginConsistent ? 2 : 1;
   const show = (scaled: number): string => rounded(scaled, decimals).toFixed(decimals);
 
   return {

@@ -40,7 +40,6 @@ create table duel_players (
 create index duel_players_open on duel_players (user_id, claimed_album_id) where ended_at is null;
 create index duel_players_history on duel_players (user_id, ended_at, duel_id);
 create index duel_players_form on duel_players (user_id, rival_id, ended_at) where outcome is not null;
-create index duel_players_unrevealed on duel_players (user_id) where outcome is not null and not is_revealed;
 
 -- Running totals of duel_players.outcome, so that a record costs the same after any number of duels.
 create table duel_records (

@@ -101,6 +101,17 @@ test.describe('duels @duels', () => {
     await expect(page.getByRole('heading', { name: /^Waiting for/ })).toBeVisible();
   });
 
+  test('a duel that starts during rating is announced before a Save locks it', async ({ world, openApp }) => {
+    const { challenger, opponent, album, params } = await createChallenge(world);
+    const page = await openApp(challenger, `/albums/${album.id}/rate`);
+    await scoreTracks(page, [7, null, null, null]);
+    await opponent.call(acceptDuel, { params });
+    await tapButton(page, 'Save rating');
+
+    await expect(findButton(page, 'Save and lock in')).toBeVisible();
+    expect((await challenger.call(getDuel, { params })).myScore).toBeNull();
+  });
+
   test('the challenger can withdraw', async ({ world, openApp }) => {
     const { challenger, opponent, params } = await createChallenge(world);
     const page = await openApp(challenger, `/duels/${params.id}`);

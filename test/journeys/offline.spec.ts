@@ -45,6 +45,28 @@ test('a draft continues on a second phone @offline', async ({ world, openApp }) 
   await expect(findButton(secondPhone, /^Four Corners.*2 of 4$/)).toBeVisible();
 });
 
+test("one phone's Save replaces the shared draft on the other phone's open screen @offline", async ({
+  world,
+  openApp,
+}) => {
+  const user = await world.listener();
+  const path = `/albums/${(await world.album({ tracks: 1 })).id}/rate`;
+  const firstPhone = await openApp(user, path);
+  await scoreTracks(firstPhone, [6]);
+  await findText(firstPhone, 'Draft synced').waitFor();
+  const secondPhone = await openApp(user, path);
+  await scoreTracks(secondPhone, [9]);
+  await tapButton(secondPhone, 'Save rating');
+  await findText(secondPhone, 'Rating saved').waitFor();
+
+  await firstPhone.context().setOffline(true);
+  await findText(firstPhone, 'Save as draft').waitFor();
+  await firstPhone.context().setOffline(false);
+
+  await expect(findText(firstPhone, /^Saved$/)).toBeVisible();
+  await expect(firstPhone.getByTestId('live-mean')).toHaveValue('9.0');
+});
+
 test.describe('an unsynced draft after a 401 @offline', () => {
   async function createDraftWithExpiredSession(world, openApp) {
     const user = await world.listener({ handle: 'owner' });

@@ -58,7 +58,7 @@ export async function createDevice(world, user, album, { clockOffsetMs = 0 } = {
     getDraft: () => drafts.getDraft(album.id),
     getValues: () => resolveTracks(base, drafts.getDraft(album.id)?.edits).map(({ value }) => value),
     getNotes: () => resolveTracks(base, drafts.getDraft(album.id)?.edits).map(({ note }) => note),
-    saveDraft: () => drafts.saveDraft(base),
+    saveDraft: () => drafts.saveDraft(base, []),
 
     async syncDrafts(fault) {
       nextFault = fault;

@@ -17,7 +17,10 @@ export function useSaveRating(
   async function saveRating(): Promise<SaveResult> {
     const base = getDraftBase(album);
     const tracks = decidedTracks(resolveTracks(base, drafts.getDraft(album.id)?.edits));
-    const result = await drafts.saveDraft(base);
+    const result = await drafts.saveDraft(
+      base,
+      album.duels.map(({ id }) => id),
+    );
     playSuccessHaptic();
 
     // The cached album must have the new scores before the sync removes the draft, even if its refetch fails.

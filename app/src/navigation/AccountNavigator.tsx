@@ -2,12 +2,13 @@
 import { type ReactNode, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Column, QueryFallback } from '../components/ui';
+import { FinishOnboardingContext } from '../contexts/FinishOnboardingContext';
+import { useRuntime } from '../contexts/RuntimeContext';
 import { useLinkCapture } from '../hooks/background/usePendingLink';
 import { useCurrentUser, useCurrentUserQuery } from '../hooks/useCurrentUser';
 import { colors } from '../theme';
 import { MainNavigation, mainLinking } from './MainNavigation';
 import { navigationTheme } from './navigationTheme';
-import { FinishOnboardingContext } from '../contexts/FinishOnboardingContext';
 import { OnboardingNavigation } from './OnboardingNavigation';
 
 function OnboardingNavigator({ onFinish }: { onFinish: () => void }): ReactNode {
@@ -20,11 +21,14 @@ function OnboardingNavigator({ onFinish }: { onFinish: () => void }): ReactNode 
 }
 
 function LoadedAccountNavigator(): ReactNode {
+  const { takeLaunchUrl } = useRuntime();
   const { handle, country } = useCurrentUser();
   // Read once, because onboarding continues after its first step has saved both fields.
   const [isOnboarding, setIsOnboarding] = useState(handle === null || country === null);
   if (isOnboarding) return <OnboardingNavigator onFinish={() => setIsOnboarding(false)} />;
-  return <MainNavigation theme={navigationTheme} linking={mainLinking} />;
+  return (
+    <MainNavigation theme={navigationTheme} linking={{ ...mainLinking, getInitialURL: takeLaunchUrl }} />
+  );
 }
 
 export function AccountNavigator(): ReactNode {

@@ -6,6 +6,7 @@ import { type ApiCache, createApiCache } from './api/apiCache';
 import { createApiCaller, createHttpClient } from './api/httpClient';
 import { recheckConnectivity } from './connectivity';
 import { createDraftService, type DraftService } from './drafts/draftService';
+import { refreshOutdatedAlbums } from './drafts/refreshOutdatedAlbums';
 import type { Session } from './interfaces/sessionStore';
 import type { LocalDatabase } from './storage/localDatabase';
 import { createPreferences, type Preferences } from './storage/preferences';
@@ -38,18 +39,20 @@ export async function openAccount({
   const callApi = createApiCaller(httpClient);
   const queryStorage = createQueryStorage(database, userId);
   await queryStorage.deleteExpired();
+  const cache = createApiCache(callApi, queryStorage);
 
   return {
     ...session,
     httpClient,
     callApi,
-    cache: createApiCache(callApi, queryStorage),
+    cache,
     drafts: await createDraftService({
       userId,
       database,
       callApi,
       writerId: randomUUID(),
       getTime: Date.now,
+      onDraftsFetched: (drafts) => refreshOutdatedAlbums(cache, callApi, drafts),
     }),
     preferences: createPreferences(database, userId),
   };

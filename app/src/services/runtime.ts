@@ -2,6 +2,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import * as SplashScreen from 'expo-splash-screen';
 import { openDatabaseAsync } from 'expo-sqlite';
+import { Linking } from 'react-native';
 import type { AppServices } from './appServices';
 import { startConnectivityMonitor } from './connectivity';
 import { createSessionManager, type SessionManager } from './sessionManager';
@@ -12,6 +13,8 @@ export interface Runtime {
   services: AppServices;
   sessionManager: SessionManager;
   devicePreferences: Preferences;
+  /** Resolves with the URL that launched the app on the first call, and with `null` afterwards. */
+  takeLaunchUrl: () => Promise<string | null>;
 }
 
 export interface RuntimeLoader {
@@ -25,10 +28,16 @@ async function startRuntime(services: AppServices): Promise<Runtime> {
   startConnectivityMonitor(services.apiUrl);
   const [connection] = await Promise.all([openDatabaseAsync('runback.db'), Ionicons.loadFont()]);
   const database = await createLocalDatabase(connection);
+  let isLaunchUrlTaken = false;
   return {
     services,
     sessionManager: await createSessionManager(services, database),
     devicePreferences: createPreferences(database, DEVICE_SCOPE),
+    async takeLaunchUrl() {
+      if (isLaunchUrlTaken) return null;
+      isLaunchUrlTaken = true;
+      return Linking.getInitialURL();
+    },
   };
 }
 

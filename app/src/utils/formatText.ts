@@ -16,7 +16,7 @@ export function removeUnstorableCharacters(text: string): string {
 }
 
 function normalizeForSearch(text: string): string {
-  return deburr(text).toLowerCase().replaceAll('$', 's');
+  return deburr(text).toLowerCase().replaceAll('$', 's').replace(/\p{P}/gu, '');
 }
 
 /** Whether `text` contains every word of `searchText`, ignoring case and accents. For lists held on the device. */

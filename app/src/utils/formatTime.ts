@@ -6,13 +6,6 @@ import { t } from 'i18next';
 // English words with the date order and hour cycle of the device's region.
 const LOCALE = `en-${getLocales()[0].regionCode ?? 'US'}`;
 
-const dateFormat = new Intl.DateTimeFormat(LOCALE, { year: 'numeric', month: 'short', day: 'numeric' });
-const monthDayFormat = new Intl.DateTimeFormat(LOCALE, { month: 'short', day: 'numeric' });
-const weekdayTimeFormat = new Intl.DateTimeFormat(LOCALE, {
-  weekday: 'long',
-  hour: 'numeric',
-  minute: '2-digit',
-});
 const releaseMonthFormat = new Intl.DateTimeFormat(LOCALE, {
   timeZone: 'UTC',
   year: 'numeric',
@@ -25,16 +18,21 @@ const releaseDayFormat = new Intl.DateTimeFormat(LOCALE, {
   day: 'numeric',
 });
 
+/** Creates a formatter on each call, because a formatter keeps the time zone that it was created in. */
+function formatInstant(isoTime: string, options: Intl.DateTimeFormatOptions): string {
+  return new Intl.DateTimeFormat(LOCALE, options).format(new Date(isoTime));
+}
+
 export function formatDate(isoTime: string): string {
-  return dateFormat.format(new Date(isoTime));
+  return formatInstant(isoTime, { year: 'numeric', month: 'short', day: 'numeric' });
 }
 
 export function formatMonthDay(isoTime: string): string {
-  return monthDayFormat.format(new Date(isoTime));
+  return formatInstant(isoTime, { month: 'short', day: 'numeric' });
 }
 
 export function formatWeekdayTime(isoTime: string): string {
-  return weekdayTimeFormat.format(new Date(isoTime));
+  return formatInstant(isoTime, { weekday: 'long', hour: 'numeric', minute: '2-digit' });
 }
 
 /** Formats YYYY, YYYY-MM or YYYY-MM-DD at the same precision. */

@@ -45,8 +45,8 @@ test('consecutive row numbers collapse into ranges', () => {
   expect(formatNumberRanges([2, 3, 4, 9, 11, 12])).toBe('2–4, 9, 11–12');
 });
 
-test('a search on the device ignores case, accents and word order', () => {
-  expect(matchesSearch('Lázaro A$AP', 'asap LAZ')).toBe(true);
+test('a search on the device ignores case, accents, punctuation and word order', () => {
+  expect(matchesSearch('4:44 Lázaro A$AP', 'asap LAZ 444')).toBe(true);
 });
 
 test('a note loses NUL and unpaired surrogates, and keeps emoji', () => {

@@ -55,6 +55,10 @@ export const saveRating = route({
       .max(5 * MAX_TRACKS)
       .optional()
       .describe('The draft edits that this Save replaces'),
+    expectedDuelIds: z
+      .array(id)
+      .optional()
+      .describe('When given, a Save that would lock any other duel fails with duel_started'),
   }),
   reply: saveResult,
 });

@@ -76,7 +76,7 @@ export type BulkOutcome = z.infer<typeof bulkOutcome>;
 export const saveReadyDrafts = route({
   method: 'POST',
   path: '/drafts/save',
-  summary: 'Save complete drafts within the quota. This pays no XP and locks no duel',
+  summary: 'Save complete drafts within the quota. Imported ones pay no XP, and no duel is locked',
   body: z.object({ albumIds: z.array(id).max(MAX_BULK_SAVE) }),
   reply: z.array(z.object({ albumId: id, outcome: bulkOutcome })),
 });

@@ -9,7 +9,7 @@ import { all, one, type Sql } from '../db/query';
 import { albumJson, personJson } from '../db/shapes';
 import { hasTheMove } from '../duels/endings';
 import { sealedAlbumIds, visibleRatings } from '../duels/sealing';
-import { cursorTime, descending, type Paged, toPage } from '../http/paging';
+import { cursorTime, descending, PAGE_SIZE, type Paged, toPage } from '../http/paging';
 import type { Viewer } from '../http/router';
 
 export function notificationColumns(now: Date): Sql {
@@ -27,8 +27,10 @@ export function readInbox(db: Db, viewer: Viewer): Promise<Reply<typeof getInbox
       ) latest) as unread,
       (select count(*) from duel_players me join duels on id = duel_id
         where user_id = ${viewer.id} and ended_at is null and expires_at > ${viewer.now} and ${hasTheMove('me')})
-      + (select count(*) from duel_players
-        where user_id = ${viewer.id} and outcome is not null and not is_revealed) as "duelMoves"`,
+      + (select count(*) filter (where outcome is not null and not is_revealed) from (
+        select outcome, is_revealed from duel_players where user_id = ${viewer.id} and ended_at is not null
+        order by ended_at desc, duel_id desc limit ${sql.lit(PAGE_SIZE)}
+      ) first_page) as "duelMoves"`,
   );
 }
 

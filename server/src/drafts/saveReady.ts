@@ -10,6 +10,7 @@ import { isSealed } from '../duels/sealing';
 import type { Viewer } from '../http/router';
 import { RatingBarred } from '../ratings/allowance';
 import { save } from '../ratings/save';
+import { isImportStamp } from './importStamp';
 import { selectDrafts, type StoredDraft } from './read';
 
 /** Saves one draft of a bulk Save. A duel's album is left alone, since nobody was told it would lock. */
@@ -30,7 +31,12 @@ export async function saveIfReady(db: Db, viewer: Viewer, albumId: string): Prom
         draft.edits.map(({ edit }) => edit),
       );
       if (!isReadyToSave(tally(tracks.map(({ value }) => value)))) return 'not_ready';
-      await save(tx, viewer, { albumId, tracks: decidedTracks(tracks), seen: draft.edits, paysXp: false });
+      await save(tx, viewer, {
+        albumId,
+        tracks: decidedTracks(tracks),
+        seen: draft.edits,
+        paysXp: !draft.edits.some(isImportStamp),
+      });
       return 'saved';
     });
   } catch (error) {

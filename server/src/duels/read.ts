@@ -19,8 +19,9 @@ function showsResult(viewer: Viewer): Sql<boolean> {
 
 /** A query of the viewer's duels, open for more conditions. */
 function selectDuels(viewer: Viewer, ...extraColumns: Sql[]): Sql {
-  const columns = sql`duels.id, state, mode, ending, me.outcome, me.is_challenger as "isChallenger",
-    case me.outcome when 'won' then me.user_id when 'lost' then me.rival_id end as "winnerId",
+  const outcome = sql`(case when ${showsResult(viewer)} then me.outcome end)`;
+  const columns = sql`duels.id, state, mode, ending, ${outcome} as outcome, me.is_challenger as "isChallenger",
+    case ${outcome} when 'won' then me.user_id when 'lost' then me.rival_id end as "winnerId",
     ${hasTheMove('me')} as "isMyMove", me.is_revealed as "isRevealed",
     ${personJson('me.rival_id', viewer.now)} as rival, ${albumJson('duels.album_id')} as album,
     expires_at as "expiresAt", me.ended_at as "endedAt", me.score as "myScore",

@@ -20,6 +20,7 @@ import { requireUnsealed, visibleRatings, visibleStats } from '../duels/sealing'
 import { descending, type Paged, timeAndId, toPage } from '../http/paging';
 import { orNotFound } from '../http/refusal';
 import type { Viewer } from '../http/router';
+import { isBlockedEitherWay } from '../people/blocks';
 import { parseQuery } from '../search/query';
 import { trackPairsJson } from './trackPairs';
 
@@ -38,7 +39,11 @@ export async function readRatings(
 ): Promise<Page<ListedRating>> {
   const sort = SORTS[query.sort];
   const paging = descending([sort.by, sql`album_id`], sort.cursor, query.cursor);
-  const filters = [sql`user_id = ${params.id}`, paging.isPast];
+  const filters = [
+    sql`user_id = ${params.id}`,
+    sql`not ${isBlockedEitherWay(viewer.id, sql`${params.id}`)}`,
+    paging.isPast,
+  ];
   if (query.only === 'classics') filters.push(sql`score >= ${CLASSIC_SCORE}`);
   if (query.q?.trim()) filters.push(parseQuery(query.q).matches(sql`title || ' ' || artist_credit`));
 
@@ -72,7 +77,8 @@ export async function readRatingBesideMine(
         theirs.score, mine.score as "myScore", ${trackPairsJson(sql`albums.id`, scoresOf('mine'), theirScores)} as tracks
       from ratings theirs join albums on albums.id = theirs.album_id
       left join ratings mine on mine.user_id = ${viewer.id} and mine.album_id = theirs.album_id
-      where theirs.user_id = ${userId} and theirs.album_id = ${albumId}`,
+      where theirs.user_id = ${userId} and theirs.album_id = ${albumId}
+        and not ${isBlockedEitherWay(viewer.id, sql`theirs.user_id`)}`,
   );
   return orNotFound(row, 'rating');
 }

@@ -19,10 +19,10 @@ import { save } from './save';
 const REFUSED_SAVE: Stamp = { writer: '00000000-0000-0000-0000-000000000000', seq: 1 };
 
 export const ratingsFeature: Feature = ({ db, handle }) => {
-  handle(saveRating, async ({ viewer, params: { id: albumId }, body: { tracks, seen } }) => {
+  handle(saveRating, async ({ viewer, params: { id: albumId }, body: { tracks, seen, expectedDuelIds } }) => {
     try {
       return await transact(db, (tx) =>
-        save(tx, viewer, { albumId, tracks, seen: seen ?? [REFUSED_SAVE], paysXp: true }),
+        save(tx, viewer, { albumId, tracks, seen: seen ?? [REFUSED_SAVE], expectedDuelIds, paysXp: true }),
       );
     } catch (error) {
       if (!seen && error instanceof RatingBarred && error.bar === 'quota_exceeded') {

@@ -5,13 +5,14 @@ import { countAlbum } from '@runback/core/quota';
 import { isClassic } from '@runback/core/score';
 import { XP } from '@runback/core/xp';
 import { sql } from 'kysely';
+import { difference, unionBy } from 'lodash-es';
 import type { Db } from '../db/connect';
 import { first } from '../db/query';
 import { jsonList } from '../db/shapes';
 import { clearSeenEdits } from '../drafts/edits';
 import { lockEntries, lockWithRivals } from '../duels/lockIn';
 import { isSealed } from '../duels/sealing';
-import { orNotFound } from '../http/refusal';
+import { orNotFound, wrongState } from '../http/refusal';
 import type { Viewer } from '../http/router';
 import { awardXp } from '../seasons/awards';
 import { rankMoves } from '../seasons/ranks';
@@ -24,6 +25,8 @@ export interface Submission {
   albumId: string;
   tracks: SubmittedTrack[];
   seen: Stamp[];
+  /** The duels that the user was told this Save locks. `undefined` allows any. */
+  expectedDuelIds?: string[];
   paysXp: boolean;
 }
 
@@ -85,7 +88,7 @@ async function writeRating(
 }
 
 export async function save(tx: Db, viewer: Viewer, submission: Submission): Promise<SaveResult> {
-  const { albumId, tracks, seen, paysXp } = submission;
+  const { albumId, tracks, seen, expectedDuelIds, paysXp } = submission;
   await lockWithRivals(tx, viewer, albumId);
   const facts = await readFacts(tx, viewer, albumId);
   // An album's status comes first, since a refusal of the list would name the vault's tracks.
@@ -94,6 +97,12 @@ export async function save(tx: Db, viewer: Viewer, submission: Submission): Prom
   requireMayRate(facts, viewer.now);
 
   const lockedDuelIds = facts.hasDuel ? await lockEntries(tx, viewer, albumId, { score, tracks }) : [];
+  if (expectedDuelIds && difference(lockedDuelIds, expectedDuelIds).length > 0) {
+    throw wrongState(
+      'duel_started',
+      'Your duel on this album has started. Save again to lock in these scores.',
+    );
+  }
   await writeRating(tx, viewer, submission, score, facts);
   if (facts.hasDraft) await clearSeenEdits(tx, viewer, albumId, seen);
 
@@ -106,7 +115,9 @@ export async function save(tx: Db, viewer: Viewer, submission: Submission): Prom
       )
     : null;
   const ranks = paid && (await rankMoves(tx, paid));
-  const community = await moveStatistics(tx, albumId, facts.rating, { score, tracks });
+  // The scores of retired tracks stay stored, so they must also stay in the track statistics.
+  const storedTracks = unionBy(tracks, facts.rating?.tracks, 'trackId');
+  const community = await moveStatistics(tx, albumId, facts.rating, { score, tracks: storedTracks });
 
   return {
     state: 'final',

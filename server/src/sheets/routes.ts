@@ -3,6 +3,7 @@ import { exportSheet, importSheet, MAX_SHEET_BYTES, previewSheet } from '@runbac
 import { chunk } from 'lodash-es';
 import { transact } from '../db/query';
 import { writeEditsNow } from '../drafts/edits';
+import { createImportStamp } from '../drafts/importStamp';
 import type { Feature } from '../feature';
 import { hourlyLimit } from '../http/hourlyLimit';
 import { matchSheet } from './matchSheet';
@@ -40,7 +41,8 @@ export const sheetsFeature: Feature = ({ app, db, pool, handle }) => {
       await limit(viewer.id);
       const { edits, ...report } = await matchSheet(db, viewer.id, body);
       await transact(db, async (tx) => {
-        for (const batch of chunk(edits, EDITS_PER_STATEMENT)) await writeEditsNow(tx, viewer, batch);
+        for (const batch of chunk(edits, EDITS_PER_STATEMENT))
+          await writeEditsNow(tx, viewer, batch, createImportStamp());
       });
       return report;
     },

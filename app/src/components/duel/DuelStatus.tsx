@@ -83,7 +83,7 @@ export function DuelStatus({ duel }: { duel: Duel }): ReactNode {
         />
       )}
       {(phase === 'sent' || phase === 'lockedIn') && <PushHint />}
-      <RivalryCard rivalry={duel.rivalry} />
+      {phase !== 'settled' && <RivalryCard rivalry={duel.rivalry} />}
     </>
   );
 }

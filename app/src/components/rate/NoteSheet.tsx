@@ -17,7 +17,10 @@ interface NoteSheetProps extends SheetControls {
 export function NoteSheet({ title, note, isOpen, onClose, onChange }: NoteSheetProps): ReactNode {
   const { t } = useTranslation();
   const [text, setText] = useState(note);
-  const saveNote = useDebouncedCallback(onChange, AUTOSAVE_DELAY_MS);
+  const saveNote = useDebouncedCallback(onChange, AUTOSAVE_DELAY_MS, {
+    maxWait: AUTOSAVE_DELAY_MS,
+    flushOnExit: true,
+  });
   const length = countCharacters(text);
   const isTooLong = length > MAX_NOTE_LENGTH;
 

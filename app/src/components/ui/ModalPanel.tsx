@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
+  Platform,
   Pressable,
   ScrollView,
   type StyleProp,
@@ -18,6 +19,9 @@ import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+
+/** `onModalHide` precedes the native dismissal on iOS, and `onDismiss` does not exist on Android. */
+const CLOSED_EVENT = Platform.OS === 'ios' ? 'onDismiss' : 'onModalHide';
 
 export interface ModalProps extends PropsWithChildren {
   title: string;
@@ -59,7 +63,7 @@ export function ModalPanel({
       deviceWidth={frame.width}
       deviceHeight={frame.height}
       onBackButtonPress={onClose}
-      onModalHide={() => onClosed?.()}
+      {...{ [CLOSED_EVENT]: () => onClosed?.() }}
       animationIn={isAtBottom ? 'slideInUp' : 'fadeIn'}
       animationOut={isAtBottom ? 'slideOutDown' : 'fadeOut'}
       animationInTiming={duration}

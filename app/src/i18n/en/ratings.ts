@@ -73,7 +73,7 @@ export const ratingStrings = {
     emptyTitle: 'No drafts',
     emptyMessage: 'A rating that you start waits here until you save it.',
     saveAll: 'Save all ready ({{count, number}})',
-    saveAllHint: 'Saving in bulk earns no XP.',
+    saveAllHint: 'Imported ratings saved this way earn no XP.',
     savedCount_one: '1 rating saved',
     savedCount_other: '{{count, number}} ratings saved',
     unsavedCount_one: '1 is still a draft',

@@ -25,7 +25,7 @@ export interface ApiCache {
   setReply: <R extends Route>(route: R, input: RouteInput<R>, reply: Reply<R>) => void;
   /** Fetches and persists the reply unless SQLite already has one, however old. */
   prefetchIfMissing: <R extends Route>(route: R, input: RouteInput<R>) => Promise<void>;
-  /** Deletes every reply that contains `id`, from memory and from SQLite, and refetches the visible ones. */
+  /** Deletes every reply that contains `id`, from memory and from SQLite, and refetches those that were in memory. */
   evictRepliesContaining: (id: string, routesKeptInMemory: Route[]) => Promise<void>;
   clearCache: () => Promise<void>;
 }
@@ -92,12 +92,16 @@ export function createApiCache(callApi: Call, storage: QueryStorage): ApiCache {
     },
     async evictRepliesContaining(id, routesKeptInMemory) {
       await storage.deleteContaining(id);
-      void queryClient.resetQueries({
+      const queries = queryClient.getQueryCache().findAll({
         queryKey: [API_KEY_PREFIX],
         predicate: ({ queryKey, state }) =>
           !routesKeptInMemory.some(({ path }) => queryKey.includes(path)) &&
           JSON.stringify(state.data ?? null).includes(id),
       });
+      for (const query of queries) {
+        query.reset();
+        void queryClient.prefetchQuery({ ...query.options, queryKey: query.queryKey });
+      }
     },
     async clearCache() {
       await queryClient.cancelQueries();

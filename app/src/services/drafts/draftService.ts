@@ -1,5 +1,11 @@
 /** Editing, syncing and saving drafts. docs/offline.md specifies the protocol. */
-import { type DraftAction, MAX_CHANGES_PER_SYNC, type Stamp, syncDrafts } from '@runback/core/api/drafts';
+import {
+  type Draft,
+  type DraftAction,
+  MAX_CHANGES_PER_SYNC,
+  type Stamp,
+  syncDrafts,
+} from '@runback/core/api/drafts';
 import { saveRating, type SaveResult } from '@runback/core/api/ratings';
 import type { Call } from '@runback/core/api/route';
 import { decidedTracks } from '@runback/core/draft';
@@ -20,7 +26,7 @@ export interface DraftService {
   /** Sends every queued change, and fetches the drafts that changed on the server. */
   syncWithServer: () => Promise<void>;
   /** Makes the tracks as they are at the time of the call a final rating. */
-  saveDraft: (base: DraftBase) => Promise<SaveResult>;
+  saveDraft: (base: DraftBase, expectedDuelIds: string[]) => Promise<SaveResult>;
   /** Deletes the account's drafts from this device only. */
   deleteLocalData: () => Promise<void>;
 }
@@ -33,6 +39,8 @@ interface DraftServiceOptions {
   writerId: string;
   /** Returns the device's time in epoch milliseconds. */
   getTime: () => number;
+  /** Awaited before fetched drafts are stored. If it rejects, the next sync fetches them again. */
+  onDraftsFetched?: (drafts: Draft[]) => Promise<void>;
 }
 
 /** A stamp covers the lower sequence numbers of its writer, so one per writer is enough. */
@@ -83,6 +91,7 @@ export async function createDraftService(options: DraftServiceOptions): Promise<
     }));
 
     const reply = await callApi(syncDrafts, { body: { since, changes } });
+    await options.onDraftsFetched?.(reply.drafts);
     await repository.commitSync(batch, reply);
     updateDraftStore(store, { serverDrafts: reply.drafts, removedChanges: batch });
     return reply.hasMore || batch.length === MAX_CHANGES_PER_SYNC;
@@ -93,10 +102,14 @@ export async function createDraftService(options: DraftServiceOptions): Promise<
     while (hasMore) hasMore = await enqueueSync(syncBatch);
   }
 
-  async function saveDraft(base: DraftBase): Promise<SaveResult> {
+  async function saveDraft(base: DraftBase, expectedDuelIds: string[]): Promise<SaveResult> {
     const { edits = [], queuedChanges = [] } = getDraft(base.album.id) ?? {};
     // Built before syncing: edits that the sync fetches were not on screen, and must remain a draft.
-    const body = { tracks: decidedTracks(resolveTracks(base, edits)), seen: getLatestStamps(edits) };
+    const body = {
+      tracks: decidedTracks(resolveTracks(base, edits)),
+      seen: getLatestStamps(edits),
+      expectedDuelIds,
+    };
     if (queuedChanges.length > 0) await syncWithServer();
     return callApi(saveRating, { params: { id: base.album.id }, body });
   }
