@@ -26,31 +26,18 @@ const api: ResourceApi<AlbumRow, { q?: string; status?: AlbumRow['status'] }, Al
   },
 };
 
-export const albumResources: ConsoleResource[] = [
+const ALBUM_SECTIONS = [
+  { name: 'albums', label: 'Albums', icon: AlbumIcon, list: AlbumList, status: 'released' },
+  { name: 'coming-soon', label: 'Coming soon', icon: EventIcon, list: ComingSoonList, status: 'announced' },
+  { name: 'vault', label: 'Vault', icon: LockIcon, list: VaultList, status: 'vault' },
+] as const;
+
+export const albumResources: ConsoleResource[] = ALBUM_SECTIONS.map(({ label, status, ...section }) =>
   defineResource({
-    name: 'albums',
-    icon: AlbumIcon,
-    list: AlbumList,
-    create: <AlbumCreate status="released" />,
+    ...section,
+    options: { label },
+    create: <AlbumCreate status={status} />,
     edit: AlbumEdit,
     api,
   }),
-  defineResource({
-    name: 'coming-soon',
-    options: { label: 'Coming soon' },
-    icon: EventIcon,
-    list: ComingSoonList,
-    create: <AlbumCreate status="announced" />,
-    edit: AlbumEdit,
-    api,
-  }),
-  defineResource({
-    name: 'vault',
-    options: { label: 'Vault' },
-    icon: LockIcon,
-    list: VaultList,
-    create: <AlbumCreate status="vault" />,
-    edit: AlbumEdit,
-    api,
-  }),
-];
+);

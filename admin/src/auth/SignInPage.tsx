@@ -7,6 +7,22 @@ import type { FieldValues } from 'react-hook-form';
 import { callApi } from '../api/client';
 import { validateWith } from '../components/validateWith';
 
+interface SubmitButtonProps {
+  label: string;
+  mutation: { error: Error | null; isPending: boolean };
+}
+
+function SubmitButton({ label, mutation: { error, isPending } }: SubmitButtonProps): ReactElement {
+  return (
+    <>
+      {error && <Alert severity="error">{error.message}</Alert>}
+      <Button type="submit" variant="contained" loading={isPending}>
+        {label}
+      </Button>
+    </>
+  );
+}
+
 function EmailForm({ onSent }: { onSent: (email: string) => void }): ReactElement {
   const sendCode = useMutation({
     mutationFn: (email: string) => callApi(requestCode, { body: { email } }),
@@ -25,10 +41,7 @@ function EmailForm({ onSent }: { onSent: (email: string) => void }): ReactElemen
           autoFocus
           validate={validateWith(emailSchema)}
         />
-        {sendCode.error && <Alert severity="error">{sendCode.error.message}</Alert>}
-        <Button type="submit" variant="contained" loading={sendCode.isPending}>
-          Send code
-        </Button>
+        <SubmitButton label="Send code" mutation={sendCode} />
       </Stack>
     </Form>
   );
@@ -49,10 +62,7 @@ function CodeForm({ email, onBack }: { email: string; onBack: () => void }): Rea
           autoFocus
           validate={validateWith(signInCode)}
         />
-        {signIn.error && <Alert severity="error">{signIn.error.message}</Alert>}
-        <Button type="submit" variant="contained" loading={signIn.isPending}>
-          Sign in
-        </Button>
+        <SubmitButton label="Sign in" mutation={signIn} />
         <Button onClick={onBack}>Ask for a new code</Button>
       </Stack>
     </Form>

@@ -7,6 +7,7 @@ import { colors } from '../../theme';
 import { AlbumScore } from '../album/AlbumScore';
 import { Cover } from '../album/Cover';
 import { Card, Column, Row, Section, Text, Touchable } from '../ui';
+import { AlbumHeading } from './AlbumHeading';
 
 export function AlbumOfTheWeekCard({ album }: { album: AlbumOfTheWeek }): ReactNode {
   const { t } = useTranslation();
@@ -20,12 +21,7 @@ export function AlbumOfTheWeekCard({ album }: { album: AlbumOfTheWeek }): ReactN
           <Row gap="lg">
             <Cover path={album.coverUrl} size={96} />
             <Column fill gap="xs" align="flex-start">
-              <Text variant="heading" numberOfLines={3}>
-                {album.title}
-              </Text>
-              <Text variant="caption" numberOfLines={2}>
-                {album.artistCredit}
-              </Text>
+              <AlbumHeading album={album} variant="heading" numberOfLines={3} />
               <AlbumScore score={album.myScore} />
             </Column>
           </Row>

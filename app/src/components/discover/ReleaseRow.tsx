@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { formatReleaseDate } from '../../utils/formatTime';
 import { Cover } from '../album/Cover';
 import { RowFrame, type RowFrameProps, Text } from '../ui';
+import { AlbumHeading } from './AlbumHeading';
 
 /** An album with its release date on a line of its own. By default it opens the album page. */
 export function ReleaseRow({ album, ...frameProps }: RowFrameProps & { album: AlbumCard }): ReactNode {
@@ -16,12 +17,7 @@ export function ReleaseRow({ album, ...frameProps }: RowFrameProps & { album: Al
       onPress={() => navigation.navigate('Album', { id: album.id })}
       {...frameProps}
     >
-      <Text variant="bodyStrong" numberOfLines={2}>
-        {album.title}
-      </Text>
-      <Text variant="caption" numberOfLines={1}>
-        {album.artistCredit}
-      </Text>
+      <AlbumHeading album={album} variant="bodyStrong" numberOfLines={2} />
       <Text variant="caption">
         {album.releaseDate ? formatReleaseDate(album.releaseDate) : t('discover.dateUnknown')}
       </Text>
