@@ -145,3 +145,12 @@ test('the command reports each record it cannot use, with the reason, and goes o
   expect(stdout).toContain('dump:5: not a usable release (media.0.tracks.0.title');
   expect(stdout).toContain('Done: 4 added, 0 updated, 0 unchanged, 3 skipped');
 });
+
+test('a release whose date is in another format is skipped instead of stored without a date', async ({
+  world,
+}) => {
+  expect(await load(world, [release(['Song'], { date: '08/05/2015' })])).toMatchObject({
+    added: 0,
+    skipped: 1,
+  });
+});

@@ -5,6 +5,12 @@ import { z } from 'zod';
 const name = text(1000).trim().min(1);
 const position = z.int().min(0).max(9999).nullish();
 const length = z.int32().nonnegative().nullish().catch(null);
+// MusicBrainz prints an unknown part as question marks.
+const date = z
+  .string()
+  .trim()
+  .regex(/^$|^[\d?]{4}(-[\d?]{2}){0,2}($|[T ])/, 'expected YYYY, YYYY-MM or YYYY-MM-DD')
+  .nullish();
 const labels = z.array(z.object({ name: z.string() })).nullish();
 const labelled = { genres: labels, tags: labels };
 
@@ -38,7 +44,7 @@ export const release = z.object({
   id,
   title: name,
   status: z.string().nullish(),
-  date: z.string().nullish(),
+  date,
   disambiguation: z.string().nullish(),
   'artist-credit': credits.nullish(),
   ...labelled,
@@ -47,7 +53,7 @@ export const release = z.object({
     title: name.nullish(),
     'primary-type': z.string().nullish(),
     'secondary-types': z.array(z.string()).nullish(),
-    'first-release-date': z.string().nullish(),
+    'first-release-date': date,
     'artist-credit': credits.nullish(),
     ...labelled,
   }),
