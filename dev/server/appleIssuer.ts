@@ -4,7 +4,7 @@ import formBody from '@fastify/formbody';
 import { later, MINUTE_MS } from '@runback/core/calendar';
 import type { appleIdSettings } from '@runback/server/auth/appleIdClient';
 import type { Clock } from '@runback/server/services';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyReply } from 'fastify';
 import { exportJWK, generateKeyPair, type JWTPayload, jwtVerify, SignJWT } from 'jose';
 import { escape, once } from 'lodash-es';
 import type { z } from 'zod';
@@ -15,7 +15,13 @@ const TEAM_ID = 'DEVTEAM001';
 const TOKEN_LIFETIME_MS = 10 * MINUTE_MS;
 
 // Helmet's form-action directive would block the callback's redirect to the app's link.
-const ROUTE_OPTIONS = { schema: { hide: true }, helmet: false } as const;
+const ROUTE_OPTIONS = {
+  schema: { hide: true },
+  onRequest(_request: unknown, reply: FastifyReply, done: () => void): void {
+    reply.raw.removeHeader('content-security-policy');
+    done();
+  },
+};
 
 type Fields = Record<string, string | undefined>;
 

@@ -1,12 +1,16 @@
 /** Session tokens: random, stored hashed, and renewed each time the app is opened. */
 import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, later } from '@runback/core/calendar';
-import { sql } from 'kysely';
+import DataLoader from 'dataloader';
+import { type Selectable, sql } from 'kysely';
+import { memoize } from 'lodash-es';
 import type { Db } from '../db/connect';
-import { first } from '../db/query';
+import { all } from '../db/query';
+import type { Sessions } from '../db/tables';
 import { notAllowed, Refusal } from '../http/refusal';
 
 const SESSION_MS = 180 * DAY_MS;
+const MAX_BATCH_SIZE = 64;
 
 export interface Session {
   userId: string;
@@ -26,14 +30,33 @@ export async function openSession(db: Db, userId: string, now: Date): Promise<st
   return token;
 }
 
+async function findSessions(
+  db: Db,
+  tokenHashes: readonly Buffer[],
+): Promise<(Selectable<Sessions> | undefined)[]> {
+  // The subquery hides the array's length, for which PostgreSQL would otherwise plan each execution anew.
+  const rows = await all<Selectable<Sessions>>(
+    db,
+    sql`select * from sessions where token_hash = any((select ${tokenHashes}::bytea[])::bytea[])`,
+  );
+  return tokenHashes.map((tokenHash) => rows.find((row) => row.token_hash.equals(tokenHash)));
+}
+
+/** Requests that arrive in the same event loop iteration share one query. No result is cached. */
+const getSessionLoader = memoize(
+  (db: Db) =>
+    new DataLoader((tokenHashes: readonly Buffer[]) => findSessions(db, tokenHashes), {
+      cache: false,
+      maxBatchSize: MAX_BATCH_SIZE,
+      batchScheduleFn: setImmediate,
+    }),
+);
+
 export async function requireSession(db: Db, token: string | undefined, now: Date): Promise<Session> {
   const tokenHash = hash('sha256', token ?? '', 'buffer');
-  const found = await first<{ user_id: string }>(
-    db,
-    sql`select user_id from sessions where token_hash = ${tokenHash} and expires_at > ${now}`,
-  );
-  if (!found) throw new Refusal(401, 'no_session', 'Sign in to continue.');
-  return { userId: found.user_id, tokenHash };
+  const session = await getSessionLoader(db).load(tokenHash);
+  if (!session || session.expires_at <= now) throw new Refusal(401, 'no_session', 'Sign in to continue.');
+  return { userId: session.user_id, tokenHash };
 }
 
 export async function isEditor(db: Db, userId: string): Promise<boolean> {

@@ -1,9 +1,9 @@
 /** Fastify with what all routes share: validation, errors, headers, the request log and /openapi.json. */
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type { Settings } from '../settings';
 import { sendError } from './errors';
 import { notFound } from './refusal';
@@ -34,10 +34,14 @@ export async function createHttp(settings: Settings): Promise<FastifyInstance> {
     done();
   });
 
-  await app.register(helmet, {
+  // Built once. @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet({
     crossOriginResourcePolicy: { policy: 'cross-origin' },
     contentSecurityPolicy: { directives: { upgradeInsecureRequests: null } },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setSecurityHeaders(request.raw, reply.raw, () => done()),
+  );
   // Sessions travel in a header and never in a cookie, so another origin gains nothing by calling.
   await app.register(cors, {
     methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'],
