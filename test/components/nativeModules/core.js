@@ -45,3 +45,16 @@ require('@tanstack/react-query').timeoutManager.setTimeoutProvider({
   clearTimeout,
   clearInterval,
 });
+
+// The preset's Modal never emits onDismiss, which iOS emits after a modal has closed.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const { useEffect, useEffectEvent } = require('react');
+  const { View } = require('react-native');
+
+  function VisibleModal({ onDismiss, children }) {
+    const handleDismiss = useEffectEvent(() => onDismiss?.());
+    useEffect(() => () => handleDismiss(), []);
+    return <View>{children}</View>;
+  }
+  return { __esModule: true, default: (props) => props.visible && <VisibleModal {...props} /> };
+});

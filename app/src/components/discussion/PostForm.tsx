@@ -8,8 +8,16 @@ import { useSaveAndExit } from '../../hooks/useSaveAndExit';
 import { colors } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { countCharacters, removeUnstorableCharacters } from '../../utils/formatText';
-import { Button, FieldError, Row, ScreenFooter, ScrollBody, Text, TextField } from '../ui';
-import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
+import {
+  Button,
+  FieldError,
+  Row,
+  ScreenFooter,
+  ScrollBody,
+  Text,
+  TextField,
+  UnsavedChangesGuard,
+} from '../ui';
 
 interface PostFormProps<Result> extends PropsWithChildren {
   kind: PostKind;

@@ -98,9 +98,7 @@ export function DuelReveal({ duel }: { duel: SettledDuel }): ReactNode {
           <Verdict duel={duel} />
         </FadeIn>
         <RevealCard duel={duel} stage={stage} />
-        <FadeIn isVisible={isComplete}>
-          <Splits duel={duel} />
-        </FadeIn>
+        <FadeIn isVisible={isComplete}>{rival && <Splits duel={duel} />}</FadeIn>
       </ScrollBody>
     </Screen>
   );

@@ -55,7 +55,7 @@ export function RevealCard({ duel, stage }: { duel: SettledDuel; stage: number }
           color={colors.accent}
           isScoreVisible={isScoreVisible}
         />
-        <FadeIn isVisible={stage >= REVEAL_STAGES.winner} style={styles.rivalry}>
+        <FadeIn isVisible={stage >= REVEAL_STAGES.winner && duel.rival !== null} style={styles.rivalry}>
           <Text variant="label" isFigure>
             {t('duels.rivalry')}
           </Text>

@@ -23,8 +23,7 @@ import { spacing } from '../../theme';
 import { getErrorMessage } from '../../utils/errorMessage';
 import { getFieldProps } from '../../utils/formFields';
 import { AlbumPickerSheet } from '../album/AlbumPickerSheet';
-import { Button, FieldError, Notice, Row, ScreenFooter, Text, TextField } from '../ui';
-import { UnsavedChangesGuard } from '../ui/UnsavedChangesGuard';
+import { Button, FieldError, Notice, Row, ScreenFooter, Text, TextField, UnsavedChangesGuard } from '../ui';
 import { SortableAlbums } from './SortableAlbums';
 
 type ListValues = Pick<AlbumList, 'title' | 'kind' | 'items'>;

@@ -34,3 +34,4 @@ export * from './Text';
 export * from './TextButton';
 export * from './TextField';
 export * from './Touchable';
+export * from './UnsavedChangesGuard';

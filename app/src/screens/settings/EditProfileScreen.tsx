@@ -2,8 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ProfileFields, useProfileForm } from '../../components/auth/ProfileFields';
-import { Button, Screen, ScrollBody } from '../../components/ui';
-import { UnsavedChangesGuard } from '../../components/ui/UnsavedChangesGuard';
+import { Button, Screen, ScrollBody, UnsavedChangesGuard } from '../../components/ui';
 import { showToast } from '../../services/toasts';
 
 export function EditProfileScreen(): ReactNode {
