@@ -6,7 +6,7 @@ import { createLocalDatabase } from '@runback/app/src/services/storage/localData
 import { getAlbum } from '@runback/core/api/catalogue';
 import { openMemoryDatabase } from '../harness/memorySqlite';
 
-export class SimulatedNetworkError extends Error {}
+class SimulatedNetworkError extends Error {}
 
 export async function createDevice(world, user, album, { clockOffsetMs = 0 } = {}) {
   const database = await createLocalDatabase(await openMemoryDatabase());

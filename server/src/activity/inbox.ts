@@ -8,7 +8,7 @@ import type { Db } from '../db/connect';
 import { all, one, type Sql } from '../db/query';
 import { albumJson, personJson } from '../db/shapes';
 import { hasTheMove } from '../duels/endings';
-import { sealedAlbumIds, visibleRatings } from '../duels/sealing';
+import { selectSealedAlbumIds, visibleRatings } from '../duels/sealing';
 import { cursorTime, descending, PAGE_SIZE, type Paged, toPage } from '../http/paging';
 import type { Viewer } from '../http/router';
 
@@ -21,7 +21,7 @@ export function notificationColumns(now: Date): Sql {
 export function readInbox(db: Db, viewer: Viewer): Promise<Reply<typeof getInbox>> {
   return one(
     db,
-    sql`select ${sealedAlbumIds(viewer)} as "sealedAlbumIds",
+    sql`select ${selectSealedAlbumIds(viewer)} as "sealedAlbumIds",
       (select count(*) filter (where not is_read) from (
         select is_read from notifications where user_id = ${viewer.id} order by id desc limit 100
       ) latest) as unread,

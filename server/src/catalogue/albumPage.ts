@@ -7,7 +7,7 @@ import type { Db } from '../db/connect';
 import { first, type Sql } from '../db/query';
 import { albumColumns, jsonList, jsonRow, personJson } from '../db/shapes';
 import { selectHasAlert } from '../discover/alerts';
-import { awaitedEntries, visibleStats } from '../duels/sealing';
+import { selectAwaitedEntries, visibleStats } from '../duels/sealing';
 import { orNotFound } from '../http/refusal';
 import type { Viewer } from '../http/router';
 import { allowanceJson, isCounted } from '../ratings/allowance';
@@ -38,7 +38,7 @@ function albumQuery(viewer: Viewer, albumId: string): Sql<AlbumRow> {
   const rating = sql`select score, ${savedTracksJson(sql`ratings.id`)} as tracks, ${jsonList(history)} as history
     from ratings where user_id = ${viewer.id} and album_id = albums.id`;
   const duels = sql`select duel_id as id, ${personJson('awaited.rival_id', viewer.now)} as rival, expires_at as "expiresAt"
-    from ${awaitedEntries(viewer)} awaited where album_id = albums.id and stats.album_id is null order by expires_at`;
+    from ${selectAwaitedEntries(viewer)} awaited where album_id = albums.id and stats.album_id is null order by expires_at`;
 
   return sql`select ${albumColumns('albums')}, ${jsonList(artists)} as artists, ${jsonList(tracks)} as tracks,
       ${jsonRow(sql`select stats.score, stats.count where stats.count is not null`)} as community, stats.spread,

@@ -10,7 +10,7 @@ import { isSealed } from '../duels/sealing';
 import type { Viewer } from '../http/router';
 import { RatingBarred } from '../ratings/allowance';
 import { save } from '../ratings/save';
-import { isImportStamp } from './importStamp';
+import { isImportStamp } from './stamps';
 import { selectDrafts, type StoredDraft } from './read';
 
 /** Saves one draft of a bulk Save. A duel's album is left alone, since nobody was told it would lock. */

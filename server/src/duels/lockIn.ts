@@ -9,7 +9,7 @@ import type { Viewer } from '../http/router';
 import type { Scores } from '../ratings/statistics';
 import { awardXp } from '../seasons/awards';
 import { holdMoment } from '../seasons/calendar';
-import { awaitedEntries } from './sealing';
+import { selectAwaitedEntries } from './sealing';
 
 interface Entry {
   userId: string;
@@ -85,7 +85,7 @@ export async function lockEntries(
   const held = await all<{ id: string }>(
     tx,
     sql`select id from duels where state = 'active'
-        and id in (select duel_id from ${awaitedEntries(viewer)} awaited where album_id = ${albumId})
+        and id in (select duel_id from ${selectAwaitedEntries(viewer)} awaited where album_id = ${albumId})
       order by id for no key update`,
   );
   const duelIds = held.map(({ id }) => id);

@@ -8,18 +8,21 @@ import { first, type Sql } from '../db/query';
 import { wrongState } from '../http/refusal';
 import type { Viewer } from '../http/router';
 
+/** `id` can be a column, to evaluate sealing for many users in one query. */
+type SealingSubject = Pick<Viewer, 'now'> & { id: string | Sql };
+
 /** The viewer's active duels that still wait for their entry. */
-export function awaitedEntries({ id, now }: Viewer): Sql {
+export function selectAwaitedEntries({ id, now }: SealingSubject): Sql {
   return sql`(select duel_id, album_id, rival_id, expires_at from duel_players join duels on duels.id = duel_id
     where user_id = ${id} and ended_at is null and score is null and state = 'active' and expires_at > ${now})`;
 }
 
-export function sealedAlbumIds(viewer: Viewer): Sql<string[]> {
-  return sql`array(select album_id from ${awaitedEntries(viewer)} awaited)`;
+export function selectSealedAlbumIds(viewer: SealingSubject): Sql<string[]> {
+  return sql`array(select album_id from ${selectAwaitedEntries(viewer)} awaited)`;
 }
 
-export function isSealed(viewer: Viewer, albumId: Sql): Sql<boolean> {
-  return sql`(${albumId} = any(${sealedAlbumIds(viewer)}))`;
+export function isSealed(viewer: SealingSubject, albumId: Sql): Sql<boolean> {
+  return sql`(${albumId} = any(${selectSealedAlbumIds(viewer)}))`;
 }
 
 /** Stands in for the `album_stats` table. */

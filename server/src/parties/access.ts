@@ -22,16 +22,16 @@ export function hasJoined(userId: string): Sql<boolean> {
     where member.party_id = parties.id and member.user_id = ${userId} and member.joined_at is not null)`;
 }
 
-export function isBlockedFromParty(userId: string): Sql<boolean> {
+export function isBlockedFromParty(userId: string | Sql): Sql<boolean> {
   return sql`(not parties.is_release and ${isBlockedEitherWay(userId, currentHostId)})`;
 }
 
-export function isAdmitted(userId: string): Sql<boolean> {
+export function isAdmitted(userId: string | Sql): Sql<boolean> {
   return sql`(parties.is_release or (not ${isBlockedFromParty(userId)}
     and exists (select from party_members member where member.party_id = parties.id and member.user_id = ${userId})))`;
 }
 
-export function isVaultLocked(userId: string): Sql<boolean> {
+export function isVaultLocked(userId: string | Sql): Sql<boolean> {
   return sql`((select album.status = 'vault' from albums album where album.id = parties.album_id)
     and not (select account.is_pro from users account where account.id = ${userId}))`;
 }

@@ -1,5 +1,5 @@
 /** What each socket event changes in the database. */
-import type { Edit, Stamp } from '@runback/core/api/drafts';
+import type { Edit } from '@runback/core/api/drafts';
 import { type PartyEvent, type PartyMessage, partyMessages } from '@runback/core/api/partySocket';
 import { sql } from 'kysely';
 import type { z } from 'zod';
@@ -7,15 +7,13 @@ import type { Db } from '../db/connect';
 import { lockUsers } from '../db/locks';
 import { first, transact } from '../db/query';
 import { writeEditsNow } from '../drafts/edits';
+import { SERVER_STAMP } from '../drafts/stamps';
 import { badInput, wrongState } from '../http/refusal';
 import type { Viewer } from '../http/router';
 import { RatingBarred } from '../ratings/allowance';
 import { type PartyAccess, requireHost, requireNotEnded } from './access';
 import { buildActivityUpdate } from './idleTimeout';
 import { addParticipant } from './membership';
-
-/** The stamp that a Save without `seen` clears, as in ratings/routes.ts. */
-const SERVER_STAMP: Stamp = { writer: '00000000-0000-0000-0000-000000000000', seq: 1 };
 
 interface ActionContext {
   db: Db;

@@ -98,8 +98,7 @@ export async function readRestrictions(
   db: Db,
   { partyId, room, tokenHashes, now }: RestrictionsQuery,
 ): Promise<(RoomRestrictions | undefined)[]> {
-  // The rules below only interpolate the user's ID, so a column reference applies them to every session at once.
-  const userId = sql.ref('sessions.user_id') as unknown as string;
+  const userId = sql.ref('sessions.user_id');
   const rows = await all<RoomRestrictions & { tokenHash: string }>(
     db,
     sql`select encode(token_hash, 'hex') as "tokenHash",

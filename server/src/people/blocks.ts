@@ -7,7 +7,7 @@ import { callOffDuels } from '../duels/endings';
 import { badInput, notFound } from '../http/refusal';
 import type { Viewer } from '../http/router';
 
-export function isBlockedEitherWay(userId: string, otherId: Sql): Sql<boolean> {
+export function isBlockedEitherWay(userId: string | Sql, otherId: Sql): Sql<boolean> {
   return sql`exists (select from blocks
     where (blocks.user_id, blocks.target_id) in ((${userId}, ${otherId}), (${otherId}, ${userId})))`;
 }

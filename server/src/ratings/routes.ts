@@ -1,5 +1,4 @@
 /** Final ratings. */
-import type { Stamp } from '@runback/core/api/drafts';
 import {
   deleteRating,
   getRatingBesideMine,
@@ -9,24 +8,22 @@ import {
 } from '@runback/core/api/ratings';
 import { transact } from '../db/query';
 import { editsFor, writeEditsNow } from '../drafts/edits';
+import { SERVER_STAMP } from '../drafts/stamps';
 import type { Feature } from '../feature';
 import { RatingBarred } from './allowance';
 import { readComparison, readRatingBesideMine, readRatings } from './lists';
 import { removeRating } from './remove';
 import { save } from './save';
 
-/** Marks refused scores that are kept for a client with no drafts of its own. Its next Save clears them. */
-const REFUSED_SAVE: Stamp = { writer: '00000000-0000-0000-0000-000000000000', seq: 1 };
-
 export const ratingsFeature: Feature = ({ db, handle }) => {
   handle(saveRating, async ({ viewer, params: { id: albumId }, body: { tracks, seen, expectedDuelIds } }) => {
     try {
       return await transact(db, (tx) =>
-        save(tx, viewer, { albumId, tracks, seen: seen ?? [REFUSED_SAVE], expectedDuelIds, paysXp: true }),
+        save(tx, viewer, { albumId, tracks, seen: seen ?? [SERVER_STAMP], expectedDuelIds, paysXp: true }),
       );
     } catch (error) {
       if (!seen && error instanceof RatingBarred && error.bar === 'quota_exceeded') {
-        await transact(db, (tx) => writeEditsNow(tx, viewer, editsFor(albumId, tracks), REFUSED_SAVE));
+        await transact(db, (tx) => writeEditsNow(tx, viewer, editsFor(albumId, tracks), SERVER_STAMP));
       }
       throw error;
     }

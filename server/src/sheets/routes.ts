@@ -3,7 +3,7 @@ import { exportSheet, importSheet, MAX_SHEET_BYTES, previewSheet } from '@runbac
 import { chunk } from 'lodash-es';
 import { transact } from '../db/query';
 import { writeEditsNow } from '../drafts/edits';
-import { createImportStamp } from '../drafts/importStamp';
+import { createImportStamp } from '../drafts/stamps';
 import type { Feature } from '../feature';
 import { hourlyLimit } from '../http/hourlyLimit';
 import { matchSheet } from './matchSheet';

@@ -5,9 +5,8 @@ import { focusManager, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react';
 import { useAccount } from '../../contexts/AccountContext';
 import { useServices } from '../../contexts/RuntimeContext';
-import type { AppServices } from '../../services/appServices';
 import { recheckConnectivity } from '../../services/connectivity';
-import type { PartyChannel, PartyServices } from '../../services/interfaces/partyChannel';
+import type { PartyChannel } from '../../services/interfaces/partyChannel';
 import { openSocketChannel } from '../../services/party/socketChannel';
 import { useIsOnline } from '../useIsOnline';
 
@@ -23,7 +22,7 @@ function subscribeToAppState(listener: () => void): () => void {
 }
 
 export function usePartyRoom(party: Party): PartyConnection {
-  const { apiUrl, openPartyChannel = openSocketChannel }: AppServices & PartyServices = useServices();
+  const { apiUrl, openPartyChannel = openSocketChannel } = useServices();
   const { token } = useAccount();
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();

@@ -6,7 +6,7 @@ import { ApiError } from './apiError';
 import { recordServerTime } from './serverTime';
 
 const REQUEST_TIMEOUT_MS = 20_000;
-export const UPLOAD_TIMEOUT_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 interface HttpClientOptions {
   apiUrl: string;

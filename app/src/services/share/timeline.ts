@@ -2,7 +2,7 @@
 import sum from 'lodash/sum';
 
 export const FRAME_RATE = 30;
-export const MAX_FRAME_COUNT = 30 * FRAME_RATE;
+const MAX_FRAME_COUNT = 30 * FRAME_RATE;
 
 const TRACK_FRAME_COUNT = FRAME_RATE;
 const TRANSITION_FRAME_COUNT = 8;
