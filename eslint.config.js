@@ -55,7 +55,7 @@ export default defineConfig(
   },
   // Metro loads assets with require, and fixtures must destructure their first parameter.
   {
-    files: ['dev/browser/**'],
+    files: ['dev/browser/*.ts'],
     rules: { '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.wasm$'] }] },
   },
   { files: TEST_FILES, rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
