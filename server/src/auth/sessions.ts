@@ -1,16 +1,14 @@
 /** Session tokens: random, stored hashed, and renewed each time the app is opened. */
 import { hash, randomBytes } from 'node:crypto';
 import { DAY_MS, later } from '@runback/core/calendar';
-import DataLoader from 'dataloader';
 import { type Selectable, sql } from 'kysely';
-import { memoize } from 'lodash-es';
+import { createBatchedRead, toOpaqueArray } from '../db/batch';
 import type { Db } from '../db/connect';
 import { all } from '../db/query';
 import type { Sessions } from '../db/tables';
 import { notAllowed, Refusal } from '../http/refusal';
 
 const SESSION_MS = 180 * DAY_MS;
-const MAX_BATCH_SIZE = 64;
 
 export interface Session {
   userId: string;
@@ -30,31 +28,17 @@ export async function openSession(db: Db, userId: string, now: Date): Promise<st
   return token;
 }
 
-async function findSessions(
-  db: Db,
-  tokenHashes: readonly Buffer[],
-): Promise<(Selectable<Sessions> | undefined)[]> {
-  // The subquery hides the array's length, for which PostgreSQL would otherwise plan each execution anew.
+const findSession = createBatchedRead(async (db, tokenHashes: readonly Buffer[]) => {
   const rows = await all<Selectable<Sessions>>(
     db,
-    sql`select * from sessions where token_hash = any((select ${tokenHashes}::bytea[])::bytea[])`,
+    sql`select * from sessions where token_hash = any(${toOpaqueArray(tokenHashes, 'bytea')})`,
   );
   return tokenHashes.map((tokenHash) => rows.find((row) => row.token_hash.equals(tokenHash)));
-}
-
-/** Requests that arrive in the same event loop iteration share one query. No result is cached. */
-const getSessionLoader = memoize(
-  (db: Db) =>
-    new DataLoader((tokenHashes: readonly Buffer[]) => findSessions(db, tokenHashes), {
-      cache: false,
-      maxBatchSize: MAX_BATCH_SIZE,
-      batchScheduleFn: setImmediate,
-    }),
-);
+});
 
 export async function requireSession(db: Db, token: string | undefined, now: Date): Promise<Session> {
   const tokenHash = hash('sha256', token ?? '', 'buffer');
-  const session = await getSessionLoader(db).load(tokenHash);
+  const session = await findSession(db, tokenHash);
   if (!session || session.expires_at <= now) throw new Refusal(401, 'no_session', 'Sign in to continue.');
   return { userId: session.user_id, tokenHash };
 }

@@ -3,8 +3,10 @@ import type { Album } from '@runback/core/api/catalogue';
 import { type Allowance, ratingBar } from '@runback/core/quota';
 import { isClassic } from '@runback/core/score';
 import { sql } from 'kysely';
+import { keyBy } from 'lodash-es';
+import { createBatchedRead, toOpaqueArray } from '../db/batch';
 import type { Db } from '../db/connect';
-import { first, type Sql } from '../db/query';
+import { all, type Sql } from '../db/query';
 import { albumColumns, jsonList, jsonRow, personJson } from '../db/shapes';
 import { selectHasAlert } from '../discover/alerts';
 import { selectAwaitedEntries, visibleStats } from '../duels/sealing';
@@ -14,12 +16,33 @@ import { allowanceJson, isCounted } from '../ratings/allowance';
 import { savedTracksJson } from '../ratings/savedTracks';
 
 interface AlbumRow extends Omit<Album, 'bar' | 'myRating'> {
+  requestIndex: number;
   allowance: Allowance;
   isCounted: boolean;
   rating: Omit<NonNullable<Album['myRating']>, 'state' | 'isClassic'> | null;
 }
 
-function albumQuery(viewer: Viewer, albumId: string): Sql<AlbumRow> {
+interface AlbumRequest {
+  userId: string;
+  albumId: string;
+  now: Date;
+}
+
+/** Selects one row per request whose album exists. */
+function selectAlbumPages(requests: readonly AlbumRequest[]): Sql<AlbumRow> {
+  // The requests of a batch arrived within one event loop iteration, so they share the latest time.
+  const viewer = {
+    id: sql.ref('request.viewer_id'),
+    now: new Date(Math.max(...requests.map(({ now }) => now.getTime()))),
+  };
+  const viewerIds = toOpaqueArray(
+    requests.map(({ userId }) => userId),
+    'uuid',
+  );
+  const albumIds = toOpaqueArray(
+    requests.map(({ albumId }) => albumId),
+    'uuid',
+  );
   const artists = sql`select id, name from album_artists join artists on id = artist_id
     where album_id = albums.id order by position`;
   // `stats` has no row while the album is sealed, and every figure made from others' scores hangs on it.
@@ -44,14 +67,21 @@ function albumQuery(viewer: Viewer, albumId: string): Sql<AlbumRow> {
       ${jsonRow(sql`select stats.score, stats.count where stats.count is not null`)} as community, stats.spread,
       ${jsonList(followed)} as followed, ${jsonRow(rating)} as rating, ${jsonList(duels)} as duels,
       ${selectHasAlert(viewer)},
-      ${allowanceJson(viewer.id)} as allowance, ${isCounted(viewer.id, sql`albums.id`)} as "isCounted"
-    from albums left join ${visibleStats(viewer)} stats on stats.album_id = albums.id
-    where albums.id = ${albumId}`;
+      ${allowanceJson(viewer.id)} as allowance, ${isCounted(viewer.id, sql`albums.id`)} as "isCounted",
+      request.ordinal - 1 as "requestIndex"
+    from unnest(${viewerIds}, ${albumIds}) with ordinality request (viewer_id, requested_id, ordinal)
+    join albums on albums.id = requested_id
+    left join lateral ${visibleStats(viewer)} stats on stats.album_id = albums.id`;
 }
 
+const findAlbumRow = createBatchedRead(async (db, requests: readonly AlbumRequest[]) => {
+  const rowsByIndex = keyBy(await all(db, selectAlbumPages(requests)), 'requestIndex');
+  return requests.map((_, index) => rowsByIndex[index]);
+});
+
 export async function readAlbum(db: Db, viewer: Viewer, albumId: string): Promise<Album> {
-  const row = orNotFound(await first(db, albumQuery(viewer, albumId)), 'album');
-  const { allowance, isCounted: _, rating, ...album } = row;
+  const row = orNotFound(await findAlbumRow(db, { userId: viewer.id, albumId, now: viewer.now }), 'album');
+  const { allowance, isCounted: _, requestIndex, rating, ...album } = row;
   const bar = ratingBar(allowance, row, viewer.now);
   const myRating = rating && { state: 'final' as const, isClassic: isClassic(rating.score), ...rating };
   if (bar !== 'pro_required') return { ...album, myRating, bar };

@@ -10,7 +10,7 @@ export const RELEASE_ALERTS_JOB = 'release_alerts';
 const ALERTS_PER_TRANSACTION = 1000;
 
 /** For a query on `albums`. */
-export function selectHasAlert(viewer: Viewer): Sql<boolean> {
+export function selectHasAlert(viewer: { id: string | Sql }): Sql<boolean> {
   return sql`exists (
     select from release_alerts where user_id = ${viewer.id} and album_id = albums.id and sent_at is null
   ) as "hasAlert"`;

@@ -26,7 +26,7 @@ export function isSealed(viewer: SealingSubject, albumId: Sql): Sql<boolean> {
 }
 
 /** Stands in for the `album_stats` table. */
-export function visibleStats(viewer: Viewer): Sql {
+export function visibleStats(viewer: SealingSubject): Sql {
   return sql`(select * from album_stats where not ${isSealed(viewer, sql`album_id`)})`;
 }
 

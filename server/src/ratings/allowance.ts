@@ -17,7 +17,7 @@ export class RatingBarred extends Refusal {
   }
 }
 
-export function allowanceJson(userId: string): Sql<Allowance> {
+export function allowanceJson(userId: string | Sql): Sql<Allowance> {
   return jsonRow(sql`select is_pro as "isPro", albums_counted as "albumsCounted",
     quota_month as "quotaMonth", quota_used as "quotaUsed" from users where id = ${userId}`);
 }

@@ -9,6 +9,7 @@ import { wrongTotals } from '@runback/test/recount';
 import { refusal, test } from '@runback/test/serverTest';
 import { makeFriends, rate } from '@runback/test/world';
 import { expect } from 'vitest';
+import { readAlbum } from '../catalogue/albumPage';
 
 async function startDuel(world, user, album) {
   const rival = await world.listener();
@@ -66,4 +67,24 @@ test('a duel that settles while another seals its album does not name its winner
     outcome: null,
     winnerId: null,
   });
+});
+
+test('album pages read in one batch each belong to their own viewer', async ({ world }) => {
+  const [rater, sealedUser] = [await world.listener(), await world.listener()];
+  const album = await world.album();
+  await rate(rater, album, 8);
+  await startDuel(world, sealedUser, album);
+  const readAs = ({ id }, albumId) => readAlbum(world.db, { id, now: world.clock.now() }, albumId);
+
+  expect(
+    await Promise.allSettled([
+      readAs(rater, randomUUID()),
+      readAs(sealedUser, album.id),
+      readAs(rater, album.id),
+    ]),
+  ).toMatchObject([
+    { reason: { status: 404 } },
+    { value: { community: null, myRating: null } },
+    { value: { community: { score: 8 }, myRating: { score: 8 } } },
+  ]);
 });
