@@ -18,7 +18,10 @@ const WEEKS_PLAYED = 6;
 
 export async function fillWithSamples(settings: LocalServerOptions['settings'], now: Date): Promise<void> {
   const firstMonday = later(weekStart(now), -WEEKS_PLAYED * WEEK_MS);
-  const server = await startLocalServer({ settings, clock: movableClock('stopped', firstMonday) });
+  const server = await startLocalServer({
+    settings: { ...settings, LOG_LEVEL: 'error' },
+    clock: movableClock('stopped', firstMonday),
+  });
   const { db } = server;
   const random = new Faker({ locale: base, seed: 8 });
   try {

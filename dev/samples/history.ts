@@ -1,7 +1,7 @@
 /** Plays the days of a finished season and of the current one so far. */
 import { getMe } from '@runback/core/api/account';
 import { followArtist, listPopularArtists } from '@runback/core/api/catalogue';
-import { createDuel } from '@runback/core/api/duels';
+import { acceptDuel, createDuel } from '@runback/core/api/duels';
 import { followUser } from '@runback/core/api/people';
 import { recordVisit } from '@runback/core/api/seasons';
 import { DAY_MS, dayStart, HOUR_MS, later } from '@runback/core/calendar';
@@ -51,17 +51,21 @@ async function playDay(scene: Scene, day: Date, now: Date): Promise<void> {
 }
 
 /** Leaves the first sample account with a duel in each open state. */
-async function openDuels(scene: Scene): Promise<void> {
+async function createOpenDuels(scene: Scene): Promise<void> {
   const [regular, first, second, third] = circleOf(scene) as [Player, Player, Player, Player];
   await first.call(createDuel, { body: { opponentId: regular.id } });
-  await rate(scene, second, (await startBlindDuel(second, regular)).album?.id);
+  // This album stays sealed. A blind draw could pick a popular one, whose page the tests and screenshots use.
+  const albumId = scene.albumIds.findLast((id) => !regular.rated.has(id) && !second.rated.has(id));
+  const { id } = await second.call(createDuel, { body: { opponentId: regular.id, albumId } });
+  await regular.call(acceptDuel, { params: { id } });
+  await rate(scene, second, albumId);
   await rate(scene, regular, (await startBlindDuel(regular, third)).album?.id);
 }
 
 export async function playHistory(scene: Scene, firstMonday: Date, now: Date): Promise<void> {
   await makeFriends(scene);
   for (let day = firstMonday; day <= now; day = later(day, DAY_MS)) await playDay(scene, day, now);
-  await openDuels(scene);
+  await createOpenDuels(scene);
 
   for (const player of scene.players.slice(0, 3)) {
     for (const { id } of (await player.call(listPopularArtists, {})).slice(0, 10))

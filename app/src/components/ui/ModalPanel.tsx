@@ -8,12 +8,13 @@ import {
   ScrollView,
   type StyleProp,
   StyleSheet,
+  useWindowDimensions,
   View,
   type ViewStyle,
 } from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durations, spacing } from '../../theme';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -50,7 +51,7 @@ export function ModalPanel({
 }: ModalPanelProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const frame = useSafeAreaFrame();
+  const windowSize = useWindowDimensions();
   // react-native-modal replaces a duration of 0 with its default.
   const duration = useReducedMotion() ? 1 : durations.normal;
   const isAtBottom = position === 'bottom';
@@ -60,8 +61,8 @@ export function ModalPanel({
       isVisible={isOpen}
       aria-label={title}
       customBackdrop={<Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.backdrop} />}
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      deviceWidth={windowSize.width}
+      deviceHeight={windowSize.height}
       onBackButtonPress={onClose}
       {...{ [CLOSED_EVENT]: () => onClosed?.() }}
       animationIn={isAtBottom ? 'slideInUp' : 'fadeIn'}
