@@ -47,5 +47,9 @@ export async function scoreTracks(page: Page, values: (number | null)[]): Promis
 export async function disconnectApi(page: Page, apiUrl: string): Promise<() => Promise<void>> {
   const urlPattern = `${apiUrl}/**`;
   await page.context().route(urlPattern, (route) => route.abort('internetdisconnected'));
+  // Makes the app notice now. Otherwise the offline banner could shift the layout during a later gesture.
+  await page.context().setOffline(true);
+  await page.getByRole('status').filter({ hasText: 'Offline' }).first().waitFor();
+  await page.context().setOffline(false);
   return () => page.context().unroute(urlPattern);
 }
