@@ -7,7 +7,8 @@ import { startTouch } from '../harness/touch';
 const DRAG_ACTIVATION_MS = 800;
 
 async function dragAlbumOnto(page, album, target) {
-  const handle = page.getByTestId(`drag-handle-${album.id}`);
+  // react-native-sortables ignores touches until it has measured the rows and positioned them absolutely.
+  const handle = page.locator('[style*="position: absolute"]').getByTestId(`drag-handle-${album.id}`);
   await handle.tap({ trial: true });
   const [handleBox, targetBox] = [await handle.boundingBox(), await target.boundingBox()];
   const x = handleBox.x + handleBox.width / 2;
